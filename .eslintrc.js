@@ -47,7 +47,7 @@ module.exports = {
             },
         },
         {
-            files: ['*.config.js', '.*rc.js', 'scripts/**', 'benchmarks/**'],
+            files: ['*.config.js', '.*rc.js', 'benchmarks/**', 'dev/createApiProxy.js', 'scripts/**'],
             env: {node: true},
         },
         {

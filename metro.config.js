@@ -12,7 +12,7 @@ function assertReleaseApiUrl() {
     if (!API_URL.startsWith('https://') || !URL.canParse(API_URL)) {
         throw new Error(
             `A release bundle requires API_URL to be the HTTPS URL of the Forkflip server, but it is "${API_URL}". ` +
-                'Set it in .env or in the environment, for example: API_URL=https://api.example.com npm run bundle',
+                'Set it in .env, or run `API_URL=https://api.example.com npm run bundle`',
         );
     }
 }
