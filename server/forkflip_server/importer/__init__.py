@@ -1,0 +1,1 @@
+"""Imports venue files: readers, then normalization, staging, matching and merging."""
