@@ -1,0 +1,4 @@
+from forkflip_server.cli import app
+
+if __name__ == "__main__":
+    app()
