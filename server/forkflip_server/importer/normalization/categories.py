@@ -25,7 +25,11 @@ def _compile_keyword_pattern(keywords: Iterable[str]) -> re.Pattern[str]:
     longest_first = sorted(keywords, key=len, reverse=True)
     whole_words = "|".join(keyword for keyword in longest_first if not _UNSPACED_SCRIPT.match(keyword))
     substrings = "|".join(keyword for keyword in longest_first if _UNSPACED_SCRIPT.match(keyword))
-    return re.compile(f"(?<![^_])(?:{whole_words})(?![^_])|(?={_UNSPACED_SCRIPT.pattern})(?:{substrings})")
+    # "10 Greek Street" is named after its address, but "Thai Street Food" is not.
+    street_name = "_(?:street|road|avenue|lane)$"
+    return re.compile(
+        f"(?<![^_])(?:{whole_words})(?![^_]|{street_name})|(?={_UNSPACED_SCRIPT.pattern})(?:{substrings})"
+    )
 
 
 _NAME_KEYWORD = _compile_keyword_pattern(BUILT_IN_KEYS_BY_NAME_KEYWORD)
@@ -35,8 +39,7 @@ _NAME_KEYWORD = _compile_keyword_pattern(BUILT_IN_KEYS_BY_NAME_KEYWORD)
 def parse_cuisine_keys(text: str) -> frozenset[str]:
     """Return the key of each value in `text`, and the built-in keys that those are aliases of."""
     keys = {normalize_category_key(value) for value in _VALUE_SEPARATOR.split(text)} - GENERIC_KEYS
-    keys = {key for key in keys if 0 < len(key) <= MAX_CATEGORY_KEY_LENGTH}
-    return frozenset(keys.union(*(BUILT_IN_KEYS_BY_ALIAS.get(key, []) for key in keys)))
+    return _add_aliased_keys({key for key in keys if 0 < len(key) <= MAX_CATEGORY_KEY_LENGTH})
 
 
 def has_built_in_cuisine(category_keys: frozenset[str]) -> bool:
@@ -47,9 +50,16 @@ def has_dinner_cuisine(category_keys: frozenset[str]) -> bool:
     return not category_keys <= NON_DINNER_KEYS
 
 
-def infer_keys_from_name(name: str) -> set[str]:
+def infer_keys_from_name(name: str) -> frozenset[str]:
     """Return the built-in keys that `name` implies, as a chain's name or through its keywords."""
-    words = normalize_category_key(name)
-    if words in BUILT_IN_KEYS_BY_CHAIN_NAME:
-        return set(BUILT_IN_KEYS_BY_CHAIN_NAME[words])
-    return {key for keyword in _NAME_KEYWORD.findall(words) for key in BUILT_IN_KEYS_BY_NAME_KEYWORD[keyword]}
+    keys = BUILT_IN_KEYS_BY_CHAIN_NAME.get(normalize_category_key(name)) or match_name_keywords(name)
+    return _add_aliased_keys(set(keys))
+
+
+def match_name_keywords(name: str) -> set[str]:
+    keywords = _NAME_KEYWORD.findall(normalize_category_key(name))
+    return {key for keyword in keywords for key in BUILT_IN_KEYS_BY_NAME_KEYWORD[keyword]}
+
+
+def _add_aliased_keys(keys: set[str]) -> frozenset[str]:
+    return frozenset(keys.union(*(BUILT_IN_KEYS_BY_ALIAS.get(key, []) for key in keys)))

@@ -17,25 +17,34 @@ MAX_HOURS_LENGTH = 1_000
 
 _MINUTES_PER_DAY = 24 * 60
 _MONDAY = datetime(2024, 1, 1)
+_DAY = "(?:Mo|Tu|We|Th|Fr|Sa|Su|PH)"
 
-# Spellings that the parser refuses and that have only one meaning.
+# Spellings that have only one meaning, but that the parser refuses or reads differently.
 _REPAIRS = [
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in [
+        # "Mo - Fr", also with a dash for the hyphen
         (r"\s*[-\u2010-\u2015\u2212]\s*", "-"),
-        (r"\b(Mo(?=n)|Tu(?=e)|We(?=d)|Th(?=u)|Fr(?=i)|Sa(?=t)|Su(?=n))([a-z]*day|[a-z]{1,3})\b", r"\1"),
-        (r"\b(Mo|Tu|We|Th|Fr|Sa|Su):?\s*(?=\d)", r"\1 "),
-        (r"(?<=:\d\d),?\s*(?=(Mo|Tu|We|Th|Fr|Sa|Su)\b)", ", "),
+        # "Mon-Friday"
+        (r"\b(?=Mon|Tue|Wed|Thu|Fri|Sat|Sun)(..)([a-z]*day|[a-z]{1,3})\b", r"\1"),
+        # "Fr11:00" and "Fr: 11:00"
+        (rf"\b({_DAY}):?\s*(?=\d)", r"\1 "),
+        # "Fr, Sa 18:00-23:00", in which the parser reads "Fr" as a rule for the whole day
+        (rf"\b({_DAY})\s*,\s*(?={_DAY}\b)", r"\1,"),
+        # "18:00-23:00,Sa" and "18:00-23:00 Sa"
+        (rf"(?<=:\d\d),?\s*(?={_DAY}\b)", ", "),
+        # "18:00-23:00;"
         (r"[;,.\s]+$", ""),
     ]
 ]
-# These two match the library's canonical form, in which "; " precedes a rule that replaces the
+# "Mo-Fr" alone formally means all day, but is written where the times are unknown.
+_DAYS_WITHOUT_TIMES = re.compile(rf"\b{_DAY}( open)?\s*(;|$)", re.IGNORECASE)
+# These three match the library's canonical form, in which "; " precedes a rule that replaces the
 # hours of its days, and ", " one that adds to them.
 _RULE_SEPARATOR = re.compile("([;,]) ")
-_WEEKLY_RULE = re.compile(
-    r"(24/7)?(?P<days>(Mo|Tu|We|Th|Fr|Sa|Su|PH|[,-])*) ?(?P<times>(\d\d:\d\d-\d\d:\d\d,?)*) ?(?P<closed>closed)?"
-)
+_WEEKLY_RULE = re.compile(rf"(24/7)?(?P<days>({_DAY}[,-]?)*) ?((?P<closed>closed)|(?P<times>(\d\d:\d\d-\d\d:\d\d,?)*))")
 _HOLIDAY_RULE = re.compile(r"PH( .*)?")
+
 _CLOSURE = re.compile(r'(closed|off)( ".*")?|"?(permanently|temporarily) closed"?|"closed"', re.IGNORECASE)
 
 # The first minute, and the minute after the last.
@@ -56,7 +65,7 @@ def parse_weekly_periods(text: str) -> tuple[Period, ...] | None:
     """Return sorted, disjoint periods in minutes from Monday 00:00, or None if `text` has none."""
     for pattern, replacement in _REPAIRS:
         text = pattern.sub(replacement, text)
-    if not validate(text):
+    if _DAYS_WITHOUT_TIMES.search(text) or not validate(text):
         return None
     try:
         periods_by_day = _apply_rules(str(OpeningHours(text)))
@@ -73,12 +82,10 @@ def _apply_rules(canonical_text: str) -> list[list[Period]]:
         if _HOLIDAY_RULE.fullmatch(rule_text):
             continue
         rule = _WEEKLY_RULE.fullmatch(rule_text)
-        # "Mo-Fr" alone formally means all day, but is written where the times are unknown.
-        if not rule or bool(rule["times"] or rule_text == "24/7") == bool(rule["closed"]):
+        if not rule:
             raise _NotWeeklyError
-        periods = (
-            [] if rule["closed"] else [_evaluate_times(span) for span in (rule["times"] or "00:00-24:00").split(",")]
-        )
+        spans = [] if rule["closed"] else (rule["times"] or "00:00-24:00").split(",")
+        periods = [_evaluate_times(span) for span in spans]
         for day in _evaluate_days(rule["days"] or "Mo-Su"):
             if separator == "," and periods:
                 periods_by_day[day] = periods_by_day[day] + periods

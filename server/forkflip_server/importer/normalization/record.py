@@ -62,7 +62,7 @@ def normalize_record(record: SourceRecord) -> NormalizedRecord | SkippedRecord:
 
     time_zone = get_tz(record.lon, record.lat)
     country_code = _COUNTRY_CODES_BY_TIME_ZONE.get(time_zone)
-    inferred_keys: set[str] = set()
+    inferred_keys: frozenset[str] = frozenset()
     if not has_built_in_cuisine(cuisine_keys):
         inferred_keys = infer_keys_from_name(name) or infer_keys_from_name(record.english_name)
     # Exports write 0 for a venue that nobody has rated.

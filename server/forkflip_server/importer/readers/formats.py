@@ -7,7 +7,6 @@ from forkflip_server.importer.errors import DatasetError
 from forkflip_server.importer.readers.csv_table import read_csv
 from forkflip_server.importer.readers.osm_json import read_osm_json
 from forkflip_server.importer.readers.osm_pbf import read_osm_pbf
-from forkflip_server.importer.readers.overture import read_overture
 from forkflip_server.importer.records import ReadResult
 
 BYTES_PER_MEGABYTE = 1_000_000
@@ -26,6 +25,9 @@ def read_records(path: Path) -> Iterator[ReadResult]:
         case ".pbf":
             return read_osm_pbf(path)
         case ".parquet" | ".geoparquet":
+            # Loading pyarrow and shapely takes as long as importing a small city.
+            from forkflip_server.importer.readers.overture import read_overture
+
             return read_overture(path)
         case ".json" | ".geojson":
             _check_size(path, MAX_JSON_MEGABYTES, "import an .osm.pbf extract instead, which has no limit")
