@@ -4,25 +4,25 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-import sqlalchemy.exc
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from forkflip_server.api.errors import RedactedErrorMiddleware, handle_database_error
 from forkflip_server.api.routes import create_router
 from forkflip_server.ip_locator import IpLocator, MmdbIpLocator
+from forkflip_server.search.pool import DATABASE_ERRORS, ReadPool
 from forkflip_server.search.repository import VenueRepository
 from forkflip_server.settings import Settings
 
 
 def create_app(settings: Settings, ip_locator: IpLocator | None = None) -> FastAPI:
     """Return the application. It first connects to the database when a request needs it."""
-    repository = VenueRepository(settings.database_url)
+    pool = ReadPool(settings.database_url)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         yield
-        await repository.close()
+        await pool.close()
 
     app = FastAPI(
         title="Forkflip API",
@@ -34,9 +34,9 @@ def create_app(settings: Settings, ip_locator: IpLocator | None = None) -> FastA
         # OpenTelemetry would record query strings, client addresses and exception messages.
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
-    app.include_router(create_router(repository, ip_locator))
-    app.add_exception_handler(sqlalchemy.exc.DBAPIError, handle_database_error)
-    app.add_exception_handler(sqlalchemy.exc.TimeoutError, handle_database_error)
+    app.include_router(create_router(VenueRepository(pool), ip_locator))
+    for error_type in DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(RedactedErrorMiddleware)
     return app

@@ -8,15 +8,13 @@ import traceback
 
 from fastapi import Request
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 logger = logging.getLogger("uvicorn.error")
 
 
 async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
-    cause = error.orig if isinstance(error, DBAPIError) else error
-    logger.error("The database is unavailable: %s", type(cause).__name__)
+    logger.error("The database is unavailable: %s", type(error).__name__)
     return JSONResponse({"detail": "The database is unavailable."}, status_code=503)
 
 

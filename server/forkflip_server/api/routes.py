@@ -62,13 +62,13 @@ def create_router(repository: VenueRepository, ip_locator: IpLocator | None) -> 
     @router.get("/health", operation_id="checkHealth")
     async def check_health() -> Health:
         """Succeed when the database is reachable and migrated."""
-        await repository.check_connection()
+        await repository.check_database()
         return Health(status="ok")
 
     return router
 
 
-def _render_search_response(result: SearchResult, ip_locator: IpLocator | None) -> str:
+def _render_search_response(result: SearchResult, ip_locator: IpLocator | None) -> bytes:
     """Return a `VenueSearchResponse` as JSON, without parsing the venues that PostgreSQL has rendered."""
     locator_attributions = [ip_locator.attribution] if ip_locator and ip_locator.attribution else []
     empty_response = VenueSearchResponse(
@@ -77,4 +77,5 @@ def _render_search_response(result: SearchResult, ip_locator: IpLocator | None) 
         has_coverage=result.has_coverage,
         attributions=[*result.attributions, *locator_attributions],
     )
-    return empty_response.model_dump_json(by_alias=True).replace('"venues":[]', f'"venues":{result.venues_json}', 1)
+    prefix, key, suffix = empty_response.model_dump_json(by_alias=True).encode().partition(b'"venues":[')
+    return b"".join([prefix, key, result.joined_venues, suffix])

@@ -4,7 +4,6 @@ import pytest
 from sqlalchemy import text
 
 from dev.databases import connect_to_maintenance_database, create_temporary_database, get_database_name
-from forkflip_server.search import repository
 from tests.support import create_client, get_unreachable_database_url, search_venues
 
 
@@ -58,7 +57,7 @@ def test_first_search_after_an_outage_succeeds(engine, database_url, client, out
 
 
 def test_search_past_the_statement_timeout_returns_a_503(engine, client, monkeypatch):
-    monkeypatch.setattr(repository, "STATEMENT_TIMEOUT_MS", 100)
+    monkeypatch.setattr("forkflip_server.search.pool.STATEMENT_TIMEOUT_MS", 100)
 
     with engine.begin() as connection:
         connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = '10s'; LOCK TABLE venue_category"))
