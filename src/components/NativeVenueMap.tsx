@@ -1,0 +1,83 @@
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {type LatLng, type MapMarkerProps, type Region as MapRegion, Marker} from 'react-native-maps';
+import type {Position} from '../entities/Position';
+import type {Region} from '../entities/Region';
+import {useIsDarkTheme} from '../hooks/useTheme';
+import type {VenueMapProps} from '../services/Services';
+import {getPinSize, UserDot, VenuePin} from './MapMarkers';
+
+const CAMERA_DURATION_MS = 350;
+const MARKER_DRAW_DURATION_MS = 500;
+
+function createCoordinate({lat, lon}: Position): LatLng {
+    return {latitude: lat, longitude: lon};
+}
+
+function createMapRegion(region: Region): MapRegion {
+    return {...createCoordinate(region), latitudeDelta: region.latDelta, longitudeDelta: region.lonDelta};
+}
+
+/** Stops tracking its content once that is drawn; otherwise Android rasterizes every marker on every frame. */
+function StaticMarker(props: MapMarkerProps): ReactElement {
+    const [isDrawn, setIsDrawn] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsDrawn(true), MARKER_DRAW_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return <Marker tracksViewChanges={!isDrawn} {...props} />;
+}
+
+export function NativeVenueMap(props: VenueMapProps): ReactElement {
+    const {cameraRegion, pins, userPosition, topInset, bottomInset, onPinPress, onRegionChange} = props;
+    const mapRef = useRef<MapView>(null);
+    const [isReady, setIsReady] = useState(false);
+    const theme = useIsDarkTheme() ? 'dark' : 'light';
+
+    useEffect(() => {
+        if (isReady) {
+            mapRef.current?.animateToRegion(createMapRegion(cameraRegion), CAMERA_DURATION_MS);
+        }
+    }, [cameraRegion, isReady]);
+
+    return (
+        <MapView
+            ref={mapRef}
+            style={StyleSheet.absoluteFill}
+            initialRegion={createMapRegion(cameraRegion)}
+            mapPadding={isReady ? {top: topInset, bottom: bottomInset, left: 0, right: 0} : undefined}
+            userInterfaceStyle={theme}
+            showsPointsOfInterests={false}
+            showsCompass={false}
+            rotateEnabled={false}
+            pitchEnabled={false}
+            toolbarEnabled={false}
+            moveOnMarkerPress={false}
+            onMapReady={() => setIsReady(true)}
+            onRegionChangeComplete={({latitude, longitude, latitudeDelta, longitudeDelta}) =>
+                onRegionChange?.({lat: latitude, lon: longitude, latDelta: latitudeDelta, lonDelta: longitudeDelta})
+            }>
+            {userPosition && (
+                <StaticMarker
+                    coordinate={createCoordinate(userPosition)}
+                    anchor={{x: 0.5, y: 0.5}}
+                    accessibilityLabel="Your location">
+                    <UserDot />
+                </StaticMarker>
+            )}
+            {pins.map(pin => (
+                // A marker is drawn once, so its key holds everything that changes its look.
+                <StaticMarker
+                    key={[pin.venue.id, pin.rank, pin.isSelected, theme].join(':')}
+                    coordinate={createCoordinate(pin.venue)}
+                    centerOffset={{x: 0, y: -getPinSize(pin).height / 2}}
+                    zIndex={pin.isSelected ? 2 : 1}
+                    accessibilityRole="button"
+                    accessibilityLabel={`Pin: ${pin.venue.name}`}
+                    onPress={() => onPinPress?.(pin.venue.id)}>
+                    <VenuePin pin={pin} />
+                </StaticMarker>
+            ))}
+        </MapView>
+    );
+}
