@@ -21,7 +21,16 @@ module.exports = {
     root: true,
     extends: '@react-native',
     plugins: ['import'],
-    ignorePatterns: ['/android/', '/build/', '/coverage/', '/ios/', '/playwright-report/', '/server/', '/vendor/'],
+    ignorePatterns: [
+        '!.*rc.js',
+        '/android/',
+        '/build/',
+        '/coverage/',
+        '/ios/',
+        '/playwright-report/',
+        '/server/',
+        '/vendor/',
+    ],
     reportUnusedDisableDirectives: true,
     settings: {
         'import/resolver': {node: {extensions: ['.ts', '.tsx', '.d.ts', '.js']}},
