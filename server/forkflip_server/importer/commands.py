@@ -72,7 +72,7 @@ def _open_database(failure_prefix: str) -> Iterator[Engine]:
     engine = create_database_engine(Settings().database_url)
     try:
         yield engine
-    except DatasetError as error:
+    except (DatasetError, OSError) as error:
         cause = str(error)
     except ProgrammingError as error:
         if not isinstance(error.orig, UndefinedTable):

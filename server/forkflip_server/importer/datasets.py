@@ -12,8 +12,8 @@ from forkflip_server.importer.errors import DatasetError
 from forkflip_server.importer.merging import rebuild_changed_venues
 from forkflip_server.importer.records import Attribution
 from forkflip_server.importer.tables import (
-    analyze_table,
     create_temporary_tables,
+    fill_table,
     index_by_name_and_position,
     removed_record,
     source_venue,
@@ -61,13 +61,10 @@ def save_dataset(connection: Connection, name: str, attributions: Sequence[Attri
 
 def remove_records(connection: Connection, dataset_id: int) -> int:
     """Move the dataset's records to `removed_record` and return their count."""
-    column_names = removed_record.c.keys()
     deletion = delete(source_venue).where(source_venue.c.dataset_id == dataset_id)
-    deleted_records = deletion.returning(*source_venue.c[*column_names]).cte()
-    statement = insert(removed_record).from_select(column_names, select(deleted_records))
-    record_count = connection.execute(statement.execution_options(preserve_rowcount=True)).rowcount
+    deleted_records = deletion.returning(*source_venue.c[*removed_record.c.keys()]).cte()
+    record_count = fill_table(connection, removed_record, select(deleted_records))
     index_by_name_and_position(connection, removed_record)
-    analyze_table(connection, removed_record, *column_names)
     return record_count
 
 

@@ -7,14 +7,13 @@ records keep their venues, so the work depends on the size of the file, not of t
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Connection, FromClause, Select, and_, exists, func, literal, select, true
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Connection, FromClause, Select, and_, exists, func, insert, literal, select, true
 
 from forkflip_server.importer.normalization.record import NormalizedRecord
 from forkflip_server.importer.tables import (
-    analyze_table,
     cluster_member,
     cluster_venue,
+    fill_table,
     removed_record,
     source_venue,
     staged_record,
@@ -32,12 +31,16 @@ _is_unassigned = ~exists().where(cluster_venue.c.cluster_index == cluster_member
 
 def store_staged_records(connection: Connection, dataset_id: int) -> int:
     """Copy the staged records to `source_venue`, and return how many add no venue of their own."""
-    record_count = _cluster_records(connection)
-    _assign_venues(connection, _select_venues_of_unchanged_records())
-    _assign_venues(connection, _select_nearest_venues(source_venue))
-    _assign_venues(connection, _exclude_shared_venues(_select_nearest_venues(removed_record)))
-    _assign_venues(connection, _exclude_shared_venues(_select_venues_by_source_id()))
-    _assign_venues(connection, _select_new_venue_ids())
+    record_count = fill_table(connection, cluster_member, _select_cluster_members())
+    # The first row that offers a cluster a free venue wins, so the order of the steps is their precedence.
+    for candidates in (
+        _select_venues_of_unchanged_records(),
+        _select_nearest_venues(source_venue),
+        _exclude_shared_venues(_select_nearest_venues(removed_record)),
+        _exclude_shared_venues(_select_venues_by_source_id()),
+        _select_new_venue_ids(),
+    ):
+        fill_table(connection, cluster_venue, candidates)
 
     is_shared = exists().where(source_venue.c.venue_id == cluster_venue.c.venue_id)
     own_venue_count = connection.execute(select(func.count()).select_from(cluster_venue).where(~is_shared)).scalar_one()
@@ -45,21 +48,11 @@ def store_staged_records(connection: Connection, dataset_id: int) -> int:
     return record_count - own_venue_count
 
 
-def _cluster_records(connection: Connection) -> int:
-    """Label each record with the index of its first duplicate, which may be itself; return the record count."""
+def _select_cluster_members() -> Select[Any, Any]:
+    """Label each record with the index of its first duplicate, which may be itself."""
     other = staged_record.alias("other")
     first_duplicate_index = select(func.min(other.c.record_index)).where(_is_duplicate(other)).scalar_subquery()
-    members = select(staged_record.c.record_index, first_duplicate_index)
-    statement = insert(cluster_member).from_select(list(cluster_member.c), members)
-    record_count = connection.execute(statement.execution_options(preserve_rowcount=True)).rowcount
-    analyze_table(connection, cluster_member, "record_index", "cluster_index")
-    return record_count
-
-
-def _assign_venues(connection: Connection, candidates: Select[Any, Any]) -> None:
-    """Accept, in their order, the (cluster_index, venue_id) rows in which both are still free."""
-    connection.execute(insert(cluster_venue).from_select(list(cluster_venue.c), candidates).on_conflict_do_nothing())
-    analyze_table(connection, cluster_venue, "cluster_index", "venue_id")
+    return select(staged_record.c.record_index, first_duplicate_index)
 
 
 def _select_venues_of_unchanged_records() -> Select[Any, Any]:

@@ -7,19 +7,27 @@ from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from forkflip_server.importer.normalization.vocabulary import BUILT_IN_KEYS
 from forkflip_server.importer.records import Source
-from forkflip_server.importer.tables import analyze_table, changed_venue, cluster_venue, removed_record, source_venue
+from forkflip_server.importer.tables import (
+    analyze_table,
+    changed_venue,
+    cluster_venue,
+    fill_table,
+    removed_record,
+    source_venue,
+)
 from forkflip_server.tables import venue, venue_category
 
 # A file of ratings does not rename or move a mapped venue, but an operator's details are the newest.
 _IDENTITY_PRECEDENCE = (Source.OPENSTREETMAP, Source.OVERTURE, Source.CSV)
 _DETAIL_PRECEDENCE = (Source.CSV, Source.OVERTURE, Source.OPENSTREETMAP)
+# After a smaller change, autovacuum updates the statistics soon enough, and ANALYZE would dominate.
+_MIN_CHANGE_COUNT_TO_ANALYZE = 10_000
 
 
 def rebuild_changed_venues(connection: Connection) -> None:
     """Derive again each venue that has gained or lost a record. One with no record left is deleted."""
     venue_ids = union(select(removed_record.c.venue_id), select(cluster_venue.c.venue_id))
-    connection.execute(insert(changed_venue).from_select(["venue_id"], venue_ids))
-    analyze_table(connection, changed_venue, "venue_id")
+    change_count = fill_table(connection, changed_venue, venue_ids)
 
     is_changed = venue.c.id.in_(select(changed_venue.c.venue_id))
     # The foreign key deletes the rows of venue_category too.
@@ -28,6 +36,11 @@ def rebuild_changed_venues(connection: Connection) -> None:
     connection.execute(insert(venue).from_select(venues.selected_columns.keys(), venues))
     categories = select(func.unnest(venue.c.category_keys), venue.c.lat, venue.c.lon, venue.c.id).where(is_changed)
     connection.execute(insert(venue_category).from_select(["category_key", "lat", "lon", "venue_id"], categories))
+
+    if change_count >= _MIN_CHANGE_COUNT_TO_ANALYZE:
+        analyze_table(connection, source_venue, "dataset_id", "venue_id", "name_key", "lat", "lon")
+        analyze_table(connection, venue, "id", "lat", "lon")
+        analyze_table(connection, venue_category, *venue_category.c.keys())
 
 
 def _select_merged_venues() -> Select[*tuple[Any, ...]]:

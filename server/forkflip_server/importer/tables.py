@@ -2,8 +2,22 @@
 
 from typing import Any
 
-from sqlalchemy import BigInteger, Column, Connection, Double, ForeignKey, Index, Integer, MetaData, Table, Text, text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import (
+    BigInteger,
+    Column,
+    CompoundSelect,
+    Connection,
+    Double,
+    ForeignKey,
+    Index,
+    Integer,
+    MetaData,
+    Select,
+    Table,
+    Text,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, insert
 
 from forkflip_server.tables import dataset, metadata
 
@@ -75,6 +89,14 @@ changed_venue = _define_temporary_table("changed_venue", Column("venue_id", BigI
 def create_temporary_tables(connection: Connection) -> None:
     """Create the temporary tables, which last until the transaction ends."""
     _temporary_metadata.create_all(connection, checkfirst=False)
+
+
+def fill_table(connection: Connection, table: Table, rows: Select[*tuple[Any, ...]] | CompoundSelect[Any]) -> int:
+    """Insert `rows` into a temporary table, except those that violate a constraint, and return their count."""
+    statement = insert(table).from_select(table.c.keys(), rows).on_conflict_do_nothing()
+    row_count = connection.execute(statement.execution_options(preserve_rowcount=True)).rowcount
+    analyze_table(connection, table, *table.c.keys())
+    return row_count
 
 
 def analyze_table(connection: Connection, table: Table, *column_names: str) -> None:

@@ -1,7 +1,7 @@
 """Derives category keys from a record's cuisine values and from its name."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from functools import lru_cache
 
 from forkflip_server.category_key import normalize_category_key
@@ -36,30 +36,31 @@ _NAME_KEYWORD = _compile_keyword_pattern(BUILT_IN_KEYS_BY_NAME_KEYWORD)
 
 
 @lru_cache(maxsize=10_000)
-def parse_cuisine_keys(text: str) -> frozenset[str]:
-    """Return the key of each value in `text`, and the built-in keys that those are aliases of."""
+def parse_cuisine_values(text: str) -> frozenset[str]:
+    """Return each value in `text` as a category key."""
     keys = {normalize_category_key(value) for value in _VALUE_SEPARATOR.split(text)} - GENERIC_KEYS
-    return _add_aliased_keys({key for key in keys if 0 < len(key) <= MAX_CATEGORY_KEY_LENGTH})
+    return frozenset(key for key in keys if 0 < len(key) <= MAX_CATEGORY_KEY_LENGTH)
 
 
-def has_built_in_cuisine(category_keys: frozenset[str]) -> bool:
-    return not category_keys.isdisjoint(BUILT_IN_KEYS)
+def add_aliased_keys(keys: Collection[str]) -> frozenset[str]:
+    """Return `keys` and the built-in keys that they are aliases of."""
+    return frozenset(keys).union(*(BUILT_IN_KEYS_BY_ALIAS.get(key, []) for key in keys))
 
 
-def has_dinner_cuisine(category_keys: frozenset[str]) -> bool:
-    return not category_keys <= NON_DINNER_KEYS
+def has_built_in_cuisine(category_keys: Iterable[str]) -> bool:
+    return any(key in BUILT_IN_KEYS for key in category_keys)
+
+
+def has_dinner_cuisine(cuisine_values: frozenset[str]) -> bool:
+    return not cuisine_values <= NON_DINNER_KEYS
 
 
 def infer_keys_from_name(name: str) -> frozenset[str]:
     """Return the built-in keys that `name` implies, as a chain's name or through its keywords."""
     keys = BUILT_IN_KEYS_BY_CHAIN_NAME.get(normalize_category_key(name)) or match_name_keywords(name)
-    return _add_aliased_keys(set(keys))
+    return add_aliased_keys(keys)
 
 
 def match_name_keywords(name: str) -> set[str]:
     keywords = _NAME_KEYWORD.findall(normalize_category_key(name))
     return {key for keyword in keywords for key in BUILT_IN_KEYS_BY_NAME_KEYWORD[keyword]}
-
-
-def _add_aliased_keys(keys: set[str]) -> frozenset[str]:
-    return frozenset(keys.union(*(BUILT_IN_KEYS_BY_ALIAS.get(key, []) for key in keys)))

@@ -8,6 +8,7 @@ because the library lets a day's rule cut off the previous night: it closes
 import re
 from datetime import datetime, timedelta
 from functools import lru_cache
+from itertools import product
 
 from opening_hours import OpeningHours, State, validate
 
@@ -87,19 +88,21 @@ def _apply_rules(canonical_text: str) -> list[list[Period]]:
         spans = [] if rule["closed"] else (rule["times"] or "00:00-24:00").split(",")
         periods = [_evaluate_times(span) for span in spans]
         for day in _evaluate_days(rule["days"] or "Mo-Su"):
-            if separator == "," and periods:
-                periods_by_day[day] = periods_by_day[day] + periods
-            elif _is_ambiguous_replacement(periods_by_day[day], periods):
+            is_addition = separator == "," and bool(periods)
+            if _is_ambiguous(periods_by_day[day], periods, is_addition):
                 raise _NotWeeklyError
-            else:
-                periods_by_day[day] = periods
+            periods_by_day[day] = periods_by_day[day] + periods if is_addition else periods
     return periods_by_day
 
 
-def _is_ambiguous_replacement(old_periods: list[Period], new_periods: list[Period]) -> bool:
-    """In "Mo-Fr 12:00-15:00; Mo-Sa 18:00-23:00" dinner formally replaces lunch, but is meant to add to it."""
-    has_overlap = any(old[0] < new[1] and new[0] < old[1] for old in old_periods for new in new_periods)
-    return bool(old_periods and new_periods) and not has_overlap
+def _is_ambiguous(old_periods: list[Period], new_periods: list[Period], is_addition: bool) -> bool:
+    """Return whether a rule's separator is probably not the one that its author meant."""
+    pairs = list(product(old_periods, new_periods))
+    if is_addition:
+        # In "Mo-Su 11:00-23:00, Su 12:00-22:00" the second rule adds nothing.
+        return any(old != new and old[0] <= new[0] and new[1] <= old[1] for old, new in pairs)
+    # In "Mo-Fr 12:00-15:00; Mo-Sa 18:00-23:00" the second rule removes lunch.
+    return bool(pairs) and not any(old[0] < new[1] and new[0] < old[1] for old, new in pairs)
 
 
 @lru_cache(maxsize=1_000)

@@ -8,10 +8,11 @@ import pytz
 from tzfpy import get_tz
 
 from forkflip_server.importer.normalization.categories import (
+    add_aliased_keys,
     has_built_in_cuisine,
     has_dinner_cuisine,
     infer_keys_from_name,
-    parse_cuisine_keys,
+    parse_cuisine_values,
 )
 from forkflip_server.importer.normalization.contact import format_address, normalize_phone, normalize_website
 from forkflip_server.importer.normalization.hours import MAX_HOURS_LENGTH, is_closure, parse_weekly_periods
@@ -50,8 +51,8 @@ class NormalizedRecord(NamedTuple):
 def normalize_record(record: SourceRecord) -> NormalizedRecord | SkippedRecord:
     name = clean_text(record.name)
     hours_text = clean_text(record.opening_hours)
-    cuisine_keys = parse_cuisine_keys(";".join(record.cuisines))
-    if record.requires_dinner_cuisine and not has_dinner_cuisine(cuisine_keys):
+    cuisine_values = parse_cuisine_values(";".join(record.cuisines))
+    if record.requires_dinner_cuisine and not has_dinner_cuisine(cuisine_values):
         return SkippedRecord(SkipReason.NO_DINNER_CUISINE)
     if not name:
         return SkippedRecord(SkipReason.NO_NAME)
@@ -62,6 +63,7 @@ def normalize_record(record: SourceRecord) -> NormalizedRecord | SkippedRecord:
 
     time_zone = get_tz(record.lon, record.lat)
     country_code = _COUNTRY_CODES_BY_TIME_ZONE.get(time_zone)
+    cuisine_keys = add_aliased_keys(cuisine_values)
     inferred_keys: frozenset[str] = frozenset()
     if not has_built_in_cuisine(cuisine_keys):
         inferred_keys = infer_keys_from_name(name) or infer_keys_from_name(record.english_name)

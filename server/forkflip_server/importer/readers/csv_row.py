@@ -1,6 +1,7 @@
 """The columns of a venue CSV file, and the conversion of one row."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 
 from forkflip_server.importer.records import ReadResult, Source, SourceRecord, reject_record
@@ -74,7 +75,7 @@ def _match_number(
     value = values.get(column_name)
     if value is None or value.lower() in _MISSING_NUMBER_MARKERS:
         return None
-    match = pattern.fullmatch(value.replace("\N{MINUS SIGN}", "-"))
+    match = pattern.fullmatch(unicodedata.normalize("NFKC", value).replace("\N{MINUS SIGN}", "-"))
     if not match:
         raise ValueError(f"{column_name} is {value!r}; expected {description}")
     return match

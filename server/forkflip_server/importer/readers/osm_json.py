@@ -21,7 +21,7 @@ def read_osm_json(path: Path) -> Iterator[ReadResult]:
     match document:
         # Overpass reports a timeout with status 200, after the elements that it has found so far.
         case {"remark": str(remark)} if "error" in remark:
-            raise DatasetError(f"the Overpass query did not finish, so the file is incomplete: {remark}")
+            raise DatasetError(f"the Overpass query did not finish, so the file is incomplete: {remark!r}")
         case {"elements": list(elements)}:
             yield from read_elements(elements)
         case {"features": list(features)}:

@@ -38,7 +38,7 @@ def convert_element(tags: Tags, points: Sequence[Point], *, element_id: str | No
     if tags.get("access") in ("private", "no"):
         return SkippedRecord(SkipReason.PRIVATE)
     if not points:
-        return reject_record(label, "the file holds no position for it")
+        return reject_record(label, "the file holds no numeric coordinates for it")
     longitudes, latitudes = zip(*points, strict=True)
     street = _get_first_value(tags, "addr:street", "addr:place")
     return SourceRecord(

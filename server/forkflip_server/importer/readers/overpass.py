@@ -17,7 +17,7 @@ class _Coordinates(BaseModel):
 class _Geometry(BaseModel):
     """The fields in which an element or a relation's member can carry its position."""
 
-    type: str
+    type: str = Field(pattern="^[a-z]+$")
     lat: float | None = None
     lon: float | None = None
     center: _Coordinates | None = None

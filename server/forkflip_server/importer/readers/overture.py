@@ -1,5 +1,6 @@
 """Streams the GeoParquet of Overture's Places theme."""
 
+import re
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
@@ -23,10 +24,11 @@ from forkflip_server.importer.records import (
 _BATCH_ROW_COUNT = 10_000
 _READ_BUFFER_BYTES = 1 << 20
 _REQUIRED_COLUMNS = ("id", "geometry", "names", "taxonomy")
-_SELECTED_COLUMNS = [
-    *("id", "geometry", "names.primary", "taxonomy", "confidence", "operating_status"),
-    *("addresses", "phones", "websites", "sources.list.element.license"),
-]
+# The leaf columns to read. The inner names of a list depend on the tool that wrote the file.
+_SELECTED_COLUMN_PATH = re.compile(
+    r"id|geometry|confidence|operating_status|names\.primary"
+    r"|(taxonomy|phones|websites)\..*|addresses\..*freeform|sources\..*license"
+)
 _CLOSED_STATUSES = ("permanently_closed", "temporarily_closed")
 # `confidence` is Overture's estimate, from 0 to 1, that the place exists.
 _MIN_CONFIDENCE = 0.3
@@ -44,7 +46,9 @@ def read_overture(path: Path) -> Iterator[ReadResult]:
     try:
         with pyarrow.parquet.ParquetFile(path, buffer_size=_READ_BUFFER_BYTES, pre_buffer=False) as file:
             _check_columns(file.schema_arrow.names)
-            for batch in file.iter_batches(_BATCH_ROW_COUNT, columns=_SELECTED_COLUMNS):
+            column_paths = [file.schema.column(index).path for index in range(file.metadata.num_columns)]
+            selected_paths = list(filter(_SELECTED_COLUMN_PATH.fullmatch, column_paths))
+            for batch in file.iter_batches(_BATCH_ROW_COUNT, columns=selected_paths):
                 yield from _convert_batch(batch)
     except (pyarrow.ArrowException, OSError) as error:
         raise DatasetError(f"the file is truncated or is not Overture Places GeoParquet: {error}") from error
