@@ -56,9 +56,17 @@ def test_first_search_after_an_outage_succeeds(engine, database_url, client, out
     assert search_venues(client).status_code == 200
 
 
-def test_search_past_the_statement_timeout_returns_a_503(engine, client, monkeypatch):
-    monkeypatch.setattr("forkflip_server.search.pool.STATEMENT_TIMEOUT_MS", 100)
+@pytest.mark.parametrize(
+    ("timeout_name", "timeout", "expected_error_name"),
+    [("STATEMENT_TIMEOUT_MS", 100, "QueryCanceled"), ("TOTAL_TIMEOUT_SECONDS", 0.1, "TimeoutError")],
+)
+def test_search_past_a_timeout_returns_a_503(
+    engine, client, monkeypatch, caplog, timeout_name, timeout, expected_error_name
+):
+    monkeypatch.setattr(f"forkflip_server.search.pool.{timeout_name}", timeout)
 
     with engine.begin() as connection:
-        connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = '10s'; LOCK TABLE venue_category"))
-        assert search_venues(client).status_code == 503
+        connection.execute(text("LOCK TABLE venue_category"))
+        response = search_venues(client)
+
+    assert (response.status_code, caplog.messages) == (503, [f"The database is unavailable: {expected_error_name}"])
