@@ -30,11 +30,11 @@ export function buildBundle({platform, outputDirectory, entryFile = 'index.js', 
         `--entry-file=${entryFile}`,
         `--bundle-output=${filePath}`,
         `--sourcemap-output=${sourceMapPath}`,
-        `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     ];
     mkdirSync(outputDirectory, {recursive: true});
     runCommand('react-native', args, environment);
 
     const sourceMap: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-    return {filePath, sizeBytes: statSync(filePath).size, modulePaths: sourceMap.sources};
+    const modulePaths = sourceMap.sources.map(sourcePath => path.relative(PROJECT_DIRECTORY, sourcePath));
+    return {filePath, sizeBytes: statSync(filePath).size, modulePaths};
 }
