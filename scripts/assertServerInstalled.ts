@@ -1,9 +1,11 @@
 import {existsSync} from 'node:fs';
+import path from 'node:path';
 import {exitWithError} from './exitWithError';
-import {SERVER_EXECUTABLE} from './projectPaths';
+import {SERVER_BIN_DIRECTORY} from './projectPaths';
 
 export function assertServerInstalled(): void {
-    if (!existsSync(SERVER_EXECUTABLE)) {
-        exitWithError("The server's Python packages are not installed. Run: poetry -C server install");
+    // Poetry writes this file last, after every dependency.
+    if (!existsSync(path.join(SERVER_BIN_DIRECTORY, 'forkflip-server'))) {
+        exitWithError("The server's Python packages are not installed. Run: (cd server && poetry install)");
     }
 }

@@ -2,4 +2,4 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
-export const SERVER_EXECUTABLE = path.join(SERVER_DIRECTORY, '.venv/bin/forkflip-server');
+export const SERVER_BIN_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv/bin');
