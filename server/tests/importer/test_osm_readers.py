@@ -117,7 +117,7 @@ def test_json_may_start_with_a_byte_order_mark(tmp_path):
     [
         pytest.param([f"n7 x-0.25 y51.5 {OPL_TAGS}", "n8 x1 y1 Tamenity=bank,name=Bank"], "node/7", id="node"),
         pytest.param([*OPL_CORNER_NODES, f"w7 Nn1,n12000000000 {OPL_TAGS}"], "way/7", id="way"),
-        pytest.param([*OPL_CORNER_NODES, f"w7 Nn1,n5,n12000000000 {OPL_TAGS}"], "way/7", id="clipped way"),
+        pytest.param([*OPL_CORNER_NODES, f"w7 Nn1,n5,n-6,n12000000000 {OPL_TAGS}"], "way/7", id="clipped way"),
         pytest.param(
             [*OPL_CORNER_NODES, "w3 Nn1,n12000000000", f"r7 Mw3@outer {OPL_TAGS}"], "relation/7", id="relation"
         ),

@@ -6,7 +6,7 @@ from tests.importer.support import LAT, LON, RESTAURANT_TAGS
 
 
 def convert_tags(tags):
-    return convert_element(RESTAURANT_TAGS | tags, [(LON, LAT)], element_id="node/1", label="node/1")
+    return convert_element((RESTAURANT_TAGS | tags).get, [(LON, LAT)], element_id="node/1", label="node/1")
 
 
 @pytest.mark.parametrize(

@@ -30,7 +30,8 @@ def read_features(values: list[object]) -> Iterator[ReadResult]:
         # Other tools number their features anew in each export, so only an OpenStreetMap id is kept.
         feature_id = feature.tags.get("@id", str(feature.id))
         element_id = feature_id if _ELEMENT_ID.fullmatch(feature_id) else None
-        yield convert_element(feature.tags, _flatten_points(feature.coordinates), element_id=element_id, label=label)
+        points = _flatten_points(feature.coordinates)
+        yield convert_element(feature.tags.get, points, element_id=element_id, label=label)
 
 
 def _flatten_points(coordinates: object) -> Sequence[Point]:

@@ -1,6 +1,6 @@
 """Interprets an OpenStreetMap element, for the three readers of OpenStreetMap data."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Sequence
 from datetime import date
 
 from forkflip_server.importer.records import (
@@ -20,57 +20,58 @@ _ATTRIBUTIONS = (Attribution("© OpenStreetMap contributors", "https://www.opens
 _CLOSURE_KEYS = ("disused", "abandoned", "closed", "vacant", "demolished", "construction")
 _DIETS = ("vegan", "vegetarian", "halal", "kosher", "gluten_free")
 
-Tags = Mapping[str, str]
+# Returns a tag's value. Looking up a PBF element's tags is quicker than copying all of them.
+TagGetter = Callable[[str], str | None]
 # Longitude first, as in GeoJSON.
 Point = tuple[float, float]
 
 
-def convert_element(tags: Tags, points: Sequence[Point], *, element_id: str | None, label: str) -> ReadResult:
+def convert_element(get_tag: TagGetter, points: Sequence[Point], *, element_id: str | None, label: str) -> ReadResult:
     """Return the record for an element, positioned at the centre of the bounding box of `points`.
 
     That is the position of Overpass's `out center`, so every format gives a building the same one.
     """
-    amenity = tags.get("amenity")
+    amenity = get_tag("amenity")
     if amenity not in VENUE_AMENITIES:
         return SkippedRecord(SkipReason.NOT_A_RESTAURANT)
-    if _is_closed(tags):
+    if _is_closed(get_tag):
         return SkippedRecord(SkipReason.CLOSED)
-    if tags.get("access") in ("private", "no"):
+    if get_tag("access") in ("private", "no"):
         return SkippedRecord(SkipReason.PRIVATE)
     if not points:
         return reject_record(label, "the file holds no numeric coordinates for it")
     longitudes, latitudes = zip(*points, strict=True)
-    street = _get_first_value(tags, "addr:street", "addr:place")
+    street = _get_first_value(get_tag, "addr:street", "addr:place")
     return SourceRecord(
         source=Source.OPENSTREETMAP,
         label=label,
         source_id=element_id,
         attributions=_ATTRIBUTIONS,
         # A semicolon separates the values of a tag.
-        name=tags.get("name", "").partition(";")[0],
-        english_name=tags.get("name:en", ""),
+        name=_get_first_value(get_tag, "name").partition(";")[0],
+        english_name=_get_first_value(get_tag, "name:en"),
         lat=(min(latitudes) + max(latitudes)) / 2,
         lon=(min(longitudes) + max(longitudes)) / 2,
-        cuisines=[tags.get("cuisine", "")],
-        diets=[diet for diet in _DIETS if tags.get(f"diet:{diet}") in ("yes", "only")],
+        cuisines=[_get_first_value(get_tag, "cuisine")],
+        diets=[diet for diet in _DIETS if get_tag(f"diet:{diet}") in ("yes", "only")],
         requires_dinner_cuisine=amenity not in RESTAURANT_AMENITIES,
-        street=street or tags.get("addr:full", ""),
-        house_number=tags.get("addr:housenumber", "") if street else "",
-        phone=_get_first_value(tags, "phone", "contact:phone", "mobile", "contact:mobile"),
-        website=_get_first_value(tags, "website", "contact:website", "url"),
-        opening_hours=tags.get("opening_hours", ""),
+        street=street or _get_first_value(get_tag, "addr:full"),
+        house_number=_get_first_value(get_tag, "addr:housenumber") if street else "",
+        phone=_get_first_value(get_tag, "phone", "contact:phone", "mobile", "contact:mobile"),
+        website=_get_first_value(get_tag, "website", "contact:website", "url"),
+        opening_hours=_get_first_value(get_tag, "opening_hours"),
     )
 
 
-def _is_closed(tags: Tags) -> bool:
-    if any(tags.get(key) == "yes" for key in _CLOSURE_KEYS):
+def _is_closed(get_tag: TagGetter) -> bool:
+    if any(get_tag(key) == "yes" for key in _CLOSURE_KEYS):
         return True
     # A restaurant in a former pub also has disused:amenity, but with another value.
-    if tags["amenity"] in (tags.get("disused:amenity"), tags.get("abandoned:amenity")):
+    if get_tag("amenity") in (get_tag("disused:amenity"), get_tag("abandoned:amenity")):
         return True
-    end_date = tags.get("end_date", "")
+    end_date = _get_first_value(get_tag, "end_date")
     return end_date[:4].isdigit() and end_date < date.today().isoformat()
 
 
-def _get_first_value(tags: Tags, *keys: str) -> str:
-    return next((tags[key] for key in keys if tags.get(key)), "")
+def _get_first_value(get_tag: TagGetter, *keys: str) -> str:
+    return next(filter(None, map(get_tag, keys)), "")

@@ -54,7 +54,7 @@ def read_elements(values: list[object]) -> Iterator[ReadResult]:
             if element.tags:
                 element_id = f"{element.type}/{element.id}"
                 points = _resolve_points(element, element_index)
-                yield convert_element(element.tags, points, element_id=element_id, label=element_id)
+                yield convert_element(element.tags.get, points, element_id=element_id, label=element_id)
         except ValidationError as error:
             yield reject_malformed_record(f"element {element_number}", error)
 
