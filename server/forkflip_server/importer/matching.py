@@ -62,7 +62,8 @@ def _select_venues_of_unchanged_records() -> Select[Any, Any]:
 
 def _select_venues_by_source_id() -> Select[Any, Any]:
     """Match a record that was renamed or moved in its source."""
-    return _select_candidates(removed_record, removed_record.c.source_id == staged_record.c.source_id)
+    has_same_id = removed_record.c.source_id == staged_record.c.source_id
+    return _select_candidates(removed_record, has_same_id).order_by(removed_record.c.venue_id)
 
 
 def _select_nearest_venues(stored_records: FromClause) -> Select[Any, Any]:

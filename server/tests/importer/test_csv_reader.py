@@ -50,6 +50,7 @@ def test_every_column_is_read(read_text):
         pytest.param("name,lat,lon,rating\n\n,,,\nCafé,51.5,-0.12,4.4\n,,,\n", id="empty rows"),
         pytest.param("Venues, May;;;\n;;;\nname;lat;lon;rating\nCafé;51,5;-0,12;4,4\n", id="title"),
         pytest.param(",name,lat,lon,rating,\n1,Café,51.5,-0.12,4.4,\n", id="unnamed columns"),
+        pytest.param("name,lat,lon,rating\nCafé,51.5,-0.12,4.4,\n", id="trailing delimiter"),
         pytest.param("name,lat,lon,rating,phone\nCafé,51.5,-0.12,4.4\n", id="omitted last cell"),
         pytest.param("name,lat,lon,rating\nCafé,5.15E+01,\N{MINUS SIGN}0.12,4.40\n", id="number formats"),
     ],
@@ -81,6 +82,7 @@ def test_missing_rating_is_null(tmp_path, cell):
         ("Baan,51.5,,", "row 4: lon is empty"),
         ("Baan,north,-0.12,", "row 4: lat is 'north'; expected a decimal number"),
         ("Baan,51.5,-0.12,2.5", "row 4: review_count is '2.5'; expected a whole number from 0 to 999,999,999"),
+        ("Baan,51,5,0,,", "row 4: it has 6 values for 4 columns; quote a value that contains ','"),
         ("Baan,51,5,-0,12,3", "row 4: it has 6 values for 4 columns; quote a value that contains ','"),
     ],
 )

@@ -78,7 +78,14 @@ def test_other_schedule_has_no_periods(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["Mo-Fr", "Mo-Fr 11:00-09:00", "Mo-Fr 12:00-15:00; Mo-Sa 18:00-23:00", "Mo-Su 11:00-23:00, Su 12:00-22:00"]
+    "text",
+    [
+        "Mo-Fr",
+        "Mo-Fr, 18:00-02:00",
+        "Mo-Fr 11:00-09:00",
+        "Mo-Fr 12:00-15:00; Mo-Sa 18:00-23:00",
+        "Mo-Su 11:00-23:00, Su 12:00-22:00",
+    ],
 )
 def test_schedule_with_two_readings_has_no_periods(text):
     assert parse_weekly_periods(text) is None

@@ -39,7 +39,7 @@ _REPAIRS = [
     ]
 ]
 # "Mo-Fr" alone formally means all day, but is written where the times are unknown.
-_DAYS_WITHOUT_TIMES = re.compile(rf"\b{_DAY}( open)?\s*(;|$)", re.IGNORECASE)
+_DAYS_WITHOUT_TIMES = re.compile(rf"\b{_DAY}( open)?\s*(;|$|,(?!{_DAY}))", re.IGNORECASE)
 # These three match the library's canonical form, in which "; " precedes a rule that replaces the
 # hours of its days, and ", " one that adds to them.
 _RULE_SEPARATOR = re.compile("([;,]) ")

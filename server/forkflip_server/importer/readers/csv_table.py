@@ -66,24 +66,25 @@ def _read_rows(path: Path, header: _Header) -> Iterator[ReadResult]:
     with path.open(encoding="utf-8-sig", newline="") as file:
         for row_number, cells in islice(_parse_rows(file, header.delimiter), header.row_number, None):
             label = f"row {row_number}"
-            if "".join(cells[column_count:]).strip():
+            if not "".join(cells).strip():
+                continue
+            # Some exports end each row with a delimiter. Any other extra cell has shifted the columns.
+            if cells[column_count:] not in ([], [""]):
                 cause = f"it has {len(cells)} values for {column_count} columns"
                 yield reject_record(label, f"{cause}; quote a value that contains {header.delimiter!r}")
-            elif "".join(cells).strip():
-                yield convert_row(
-                    label, {name: cell for name, cell in zip(header.column_names, cells, strict=False) if name}
-                )
+            else:
+                named_cells = zip(header.column_names, cells, strict=False)
+                yield convert_row(label, {name: cell for name, cell in named_cells if name})
     if len(cells) < column_count and not _ends_with_line_break(path):
         raise DatasetError(f"the file is truncated: row {row_number} ends after {len(cells)} of {column_count} values")
 
 
 def _parse_rows(lines: Iterable[str], delimiter: str, *, is_strict: bool = True) -> Iterator[tuple[int, list[str]]]:
     """Yield each row with the number that a spreadsheet shows for it."""
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict)
     row_number = 0
     try:
-        for row_number, cells in enumerate(
-            csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict), start=1
-        ):
+        for row_number, cells in enumerate(reader, start=1):
             yield row_number, cells
     except csv.Error as error:
         raise DatasetError(
