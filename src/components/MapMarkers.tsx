@@ -19,7 +19,7 @@ export function VenuePin({pin}: {pin: MapPin}): ReactElement {
     const size = getPinSize(pin);
     const contentColor = pin.isSelected ? 'background' : 'onPrimary';
     return (
-        <View style={size}>
+        <View collapsable={false} style={size}>
             <Svg {...size} viewBox="0 0 36 43">
                 <Path
                     d={PIN_PATH}

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {type LatLng, type MapMarkerProps, type Region as MapRegion, Marker} from 'react-native-maps';
 import type {Position} from '../entities/Position';
-import type {Region} from '../entities/Region';
+import {isRegionShown, type Region} from '../entities/Region';
 import {useIsDarkTheme} from '../hooks/useTheme';
 import type {VenueMapProps} from '../services/Services';
 import {getPinSize, UserDot, VenuePin} from './MapMarkers';
@@ -28,14 +28,15 @@ function StaticMarker(props: MapMarkerProps): ReactElement {
     return <Marker tracksViewChanges={!isDrawn} {...props} />;
 }
 
-export function NativeVenueMap(props: VenueMapProps): ReactElement {
-    const {cameraRegion, pins, userPosition, topInset, bottomInset, onPinPress, onRegionChange} = props;
+function ThemedMap(props: VenueMapProps & {theme: 'light' | 'dark'}): ReactElement {
+    const {theme, cameraRegion, pins, userPosition, topInset, bottomInset, onPinPress, onRegionChange} = props;
     const mapRef = useRef<MapView>(null);
     const [isReady, setIsReady] = useState(false);
-    const theme = useIsDarkTheme() ? 'dark' : 'light';
+    const visibleRegion = useRef<Region | null>(null);
 
     useEffect(() => {
-        if (isReady) {
+        // On iOS, an animation that moves nothing makes the map drop its next region event.
+        if (isReady && !(visibleRegion.current && isRegionShown(cameraRegion, visibleRegion.current))) {
             mapRef.current?.animateToRegion(createMapRegion(cameraRegion), CAMERA_DURATION_MS);
         }
     }, [cameraRegion, isReady]);
@@ -54,9 +55,15 @@ export function NativeVenueMap(props: VenueMapProps): ReactElement {
             toolbarEnabled={false}
             moveOnMarkerPress={false}
             onMapReady={() => setIsReady(true)}
-            onRegionChangeComplete={({latitude, longitude, latitudeDelta, longitudeDelta}) =>
-                onRegionChange?.({lat: latitude, lon: longitude, latDelta: latitudeDelta, lonDelta: longitudeDelta})
-            }>
+            onRegionChangeComplete={({latitude, longitude, latitudeDelta, longitudeDelta}) => {
+                visibleRegion.current = {
+                    lat: latitude,
+                    lon: longitude,
+                    latDelta: latitudeDelta,
+                    lonDelta: longitudeDelta,
+                };
+                onRegionChange?.(visibleRegion.current);
+            }}>
             {userPosition && (
                 <StaticMarker
                     coordinate={createCoordinate(userPosition)}
@@ -68,7 +75,7 @@ export function NativeVenueMap(props: VenueMapProps): ReactElement {
             {pins.map(pin => (
                 // A marker is drawn once, so its key holds everything that changes its look.
                 <StaticMarker
-                    key={[pin.venue.id, pin.rank, pin.isSelected, theme].join(':')}
+                    key={[pin.venue.id, pin.rank, pin.isSelected].join(':')}
                     coordinate={createCoordinate(pin.venue)}
                     centerOffset={{x: 0, y: -getPinSize(pin).height / 2}}
                     zIndex={pin.isSelected ? 2 : 1}
@@ -80,4 +87,10 @@ export function NativeVenueMap(props: VenueMapProps): ReactElement {
             ))}
         </MapView>
     );
+}
+
+export function NativeVenueMap(props: VenueMapProps): ReactElement {
+    const theme = useIsDarkTheme() ? 'dark' : 'light';
+    // Android reads userInterfaceStyle only when it creates the map.
+    return <ThemedMap key={theme} theme={theme} {...props} />;
 }

@@ -20,7 +20,8 @@ export function createDefaultOptions(): Options {
             elevation: 0,
         },
         statusBar: {backgroundColor: 'transparent'},
-        navigationBar: {backgroundColor: 'transparent', drawBehind: true},
+        // Transparent in both themes. Android derives the colour of the bar's buttons from the RGB part.
+        navigationBar: {backgroundColor: {light: '#FFFFFF00', dark: '#00000000'}, drawBehind: true},
         animations: {setRoot: {waitForRender: true}},
     };
 }
