@@ -9,8 +9,10 @@ import {RADIUS, SCREEN_MARGIN, SPACING} from '../styles/metrics';
 import {Touchable} from './Touchable';
 
 const MEDIUM_HEIGHT_FRACTION = 0.5;
-const MIN_BODY_HEIGHT = 150;
+const DEFAULT_BODY_HEIGHT = 150;
 const ACCESSORY_HEIGHT = 60;
+const BODY_FADE_DISTANCE = 40;
+const ENTRANCE_DISTANCE = 80;
 // A release projects the sheet this far ahead at its current velocity.
 const FLING_SECONDS = 0.15;
 const SPRING = {duration: 350, dampingRatio: 1};
@@ -34,12 +36,14 @@ interface BottomSheetProps {
     /** The space that the expanded sheet leaves free above it. */
     topInset: number;
     isInitiallyExpanded?: boolean;
+    /** The medium height grows past half the screen until this much of the body shows. */
+    minBodyHeight?: number;
     testID: string;
 }
 
 /** Follows the finger on the UI thread and snaps to three heights. React renders only after the release. */
 export function BottomSheet(props: BottomSheetProps): ReactElement {
-    const {header, renderBody, footer, accessory, topInset, isInitiallyExpanded, testID} = props;
+    const {header, renderBody, footer, accessory, topInset, isInitiallyExpanded, minBodyHeight, testID} = props;
     const styles = useStyles();
     const {height: screenHeight, bottomPadding} = useScreenMetrics();
     const [snapPoint, setSnapPoint] = useState<SnapPoint>(isInitiallyExpanded ? 'expanded' : 'medium');
@@ -47,13 +51,13 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
     const [footerHeight, setFooterHeight] = useState(0);
 
     const expanded = screenHeight - topInset;
-    const mediumContentHeight = headerHeight + MIN_BODY_HEIGHT + footerHeight;
+    const mediumContentHeight = headerHeight + (minBodyHeight ?? DEFAULT_BODY_HEIGHT) + footerHeight;
     const medium = Math.min(Math.max(getMediumSheetHeight(screenHeight), mediumContentHeight), expanded);
     const collapsed = Math.min(headerHeight + bottomPadding, medium);
     const heights = {collapsed, medium, expanded};
     const snapHeight = heights[snapPoint];
 
-    const visibleHeight = useSharedValue(0);
+    const visibleHeight = useSharedValue(snapHeight - ENTRANCE_DISTANCE);
     useEffect(() => visibleHeight.set(withSpring(snapHeight, SPRING)), [snapHeight, visibleHeight]);
 
     const panGesture = usePanGesture({
@@ -74,6 +78,9 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
     });
 
     const sheetStyle = useAnimatedStyle(() => ({transform: [{translateY: expanded - visibleHeight.get()}]}));
+    const bodyStyle = useAnimatedStyle(() => ({
+        opacity: interpolate(visibleHeight.get() - collapsed, [0, BODY_FADE_DISTANCE], [0, 1], 'clamp'),
+    }));
     const footerStyle = useAnimatedStyle(() => ({
         transform: [{translateY: interpolate(visibleHeight.get(), [collapsed, medium], [footerHeight, 0], 'clamp')}],
     }));
@@ -98,9 +105,9 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
                             {header}
                         </View>
                     </GestureDetector>
-                    <View style={styles.body}>
+                    <Animated.View style={[styles.body, bodyStyle]}>
                         {renderBody(expanded - Math.max(snapHeight, medium) + footerHeight)}
-                    </View>
+                    </Animated.View>
                 </View>
             </Animated.View>
             <Animated.View

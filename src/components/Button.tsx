@@ -63,7 +63,8 @@ export function ButtonRow({children}: {children: ReactNode}): ReactElement {
 }
 
 export function RowButton(props: Omit<ButtonProps, 'style'>): ReactElement {
-    return <Button {...props} style={styles.rowButton} />;
+    const {isNarrow} = useScreenMetrics();
+    return <Button {...props} icon={isNarrow ? undefined : props.icon} style={styles.rowButton} />;
 }
 
 const styles = StyleSheet.create({

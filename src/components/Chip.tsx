@@ -76,6 +76,8 @@ const useStyles = createThemedStyles(colors => ({
         gap: 6,
         paddingHorizontal: SPACING.lg,
         backgroundColor: colors.surface,
+        borderWidth: 1,
+        borderColor: colors.border,
         boxShadow: FLOATING_SHADOW,
     },
     text: {flexShrink: 1},

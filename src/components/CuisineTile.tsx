@@ -40,15 +40,18 @@ export function CuisineTile({
     const styles = useStyles();
     const colors = useColors();
     const selectionColor = colors[selectionTheme.color];
-    const selectedStyle = {borderColor: selectionColor, backgroundColor: colors[`${selectionTheme.color}Container`]};
+    const selectedStyle = {
+        borderColor: selectionColor,
+        boxShadow: `inset 0 0 0 1px ${selectionColor}`,
+        backgroundColor: colors[`${selectionTheme.color}Container`],
+    };
     return (
         <Touchable
             role="checkbox"
             aria-checked={isSelected}
             label={marker ? `${cuisine.name}, ${marker.label}` : cuisine.name}
             onPress={onPress}
-            style={[styles.tile, isWide && styles.wideTile]}>
-            <View style={[styles.outline, isSelected && [styles.selectedOutline, selectedStyle]]} />
+            style={[styles.tile, isWide && styles.wideTile, isSelected && selectedStyle]}>
             <CuisineImage cuisineId={cuisine.id} size={isWide ? 56 : 74} />
             <AppText variant="secondaryBold" align={isWide ? undefined : 'center'} style={styles.name}>
                 {cuisine.name}
@@ -73,20 +76,14 @@ const useStyles = createThemedStyles(colors => ({
         alignItems: 'center',
         gap: SPACING.xs,
         paddingTop: SPACING.md,
-        paddingBottom: 10,
+        paddingBottom: SPACING.sm,
         paddingHorizontal: 2,
-    },
-    wideTile: {flexDirection: 'row', gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xxxl},
-    // A layer of its own, so that the thicker border of a selection does not shift the content.
-    outline: {
-        position: 'absolute',
-        inset: 0,
         borderWidth: 1,
         borderRadius: RADIUS.card,
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    selectedOutline: {borderWidth: 2},
+    wideTile: {flexDirection: 'row', gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xxxl},
     name: {flexShrink: 1, maxWidth: '100%', letterSpacing: -0.3},
     marker: {position: 'absolute', top: SPACING.sm, left: SPACING.sm},
     check: {

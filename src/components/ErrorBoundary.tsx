@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, {hasError: bool
             return this.props.children;
         }
         return (
-            <EmptyState title="Something went wrong" message="Your saved dinners and settings are safe.">
+            <EmptyState title="Something went wrong" message="Your saved dinners are safe.">
                 <Button label="Try again" icon="refresh" onPress={() => this.setState({hasError: false})} />
                 <Button label="Home" icon="home-outline" variant="muted" onPress={this.props.onGoHome} />
             </EmptyState>

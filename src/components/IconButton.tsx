@@ -37,5 +37,5 @@ const useStyles = createThemedStyles(colors => ({
     plain: {},
     outlined: {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border},
     muted: {backgroundColor: colors.surfaceMuted},
-    floating: {backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW},
+    floating: {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border, boxShadow: FLOATING_SHADOW},
 }));

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {type PressableProps, StyleSheet, View} from 'react-native';
+import {useScreenMetrics} from '../hooks/useScreenMetrics';
 import type {ColorName} from '../styles/colors';
 import {ROW_HEIGHT, SPACING} from '../styles/metrics';
 import {AppText} from './AppText';
@@ -23,9 +24,10 @@ interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-expanded' | '
 export function ListRow(props: ListRowProps): ReactElement {
     const {title, titleColor, isTitleBold, subtitle, label, icon, leading, trailing, trailingIcon, ...pressProps} =
         props;
+    const {isLargeText} = useScreenMetrics();
     const content = (
         <>
-            {icon && <Icon name={icon} color="textSecondary" />}
+            {icon && !isLargeText && <Icon name={icon} color="textSecondary" />}
             {leading}
             <View style={styles.text}>
                 <AppText variant={isTitleBold ? 'rowTitle' : 'body'} color={titleColor}>

@@ -60,6 +60,7 @@ export function ModeCard({title, subtitle, icon, color, plates, onPress}: ModeCa
 
 const styles = StyleSheet.create({
     card: {
+        flexGrow: 1,
         minHeight: 164,
         justifyContent: 'space-between',
         padding: SPACING.xl,

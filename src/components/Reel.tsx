@@ -20,6 +20,7 @@ import {CuisineImage} from './CuisineImage';
 import {PlateHalo} from './PlateHalo';
 
 const SLOT_HEIGHT = 108;
+const MAX_TITLE_NAME_LENGTH = 14;
 // The reel is a loop of a few slots, which keeps the number of mounted plates small.
 const MIN_SLOT_COUNT = 6;
 const MAX_SLOT_COUNT = 10;
@@ -38,6 +39,7 @@ interface SlotProps {
 
 function Slot({cuisine, index, slotCount, progress}: SlotProps): ReactElement {
     const styles = useStyles();
+    const {isNarrow} = useScreenMetrics();
     const animatedStyle = useAnimatedStyle(() => {
         const unwrappedOffset = index - progress.get();
         const offset = unwrappedOffset - slotCount * Math.round(unwrappedOffset / slotCount);
@@ -50,7 +52,11 @@ function Slot({cuisine, index, slotCount, progress}: SlotProps): ReactElement {
     return (
         <Animated.View style={[styles.slot, animatedStyle]}>
             <CuisineImage cuisineId={cuisine.id} size={78} />
-            <AppText variant="title" numberOfLines={2} style={styles.name}>
+            <AppText
+                variant={isNarrow || cuisine.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+                numberOfLines={3}
+                allowFontScaling={false}
+                style={styles.name}>
                 {cuisine.name}
             </AppText>
         </Animated.View>
@@ -97,14 +103,14 @@ export function Reel(props: ReelProps): ReactElement {
     useAnnouncement('Rolling');
     return (
         <>
-            <View aria-hidden style={styles.reel}>
+            <View testID="reel" aria-hidden style={styles.reel}>
                 {isMotionReduced ? <PlateHalo size={196} /> : <SpinningSlots {...props} />}
             </View>
             <AppText
                 variant="rowTitle"
                 color="textSecondary"
                 align="center"
-                style={{marginBottom: bottomPadding + SPACING.xxxl}}>
+                style={{marginTop: SPACING.lg, marginBottom: bottomPadding + SPACING.xxxl}}>
                 Rolling…
             </AppText>
         </>

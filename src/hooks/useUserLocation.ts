@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import type {Position} from '../entities/Position';
+import {calculateDistanceMeters, type Position} from '../entities/Position';
 import type {Services} from '../services/Services';
 import {useAppStateEvent} from './useAppStateEvent';
 import {useIsConnected} from './useIsConnected';
@@ -15,6 +15,16 @@ async function findLocation({geolocation, venueApi, connectivity}: Services): Pr
     }
     const position = connectivity.getValue() ? await venueApi.getApproximatePosition().catch(() => null) : null;
     return position ? {status: 'approximate', position} : {status: 'unavailable', position: null};
+}
+
+/** Keeps a known position when the lookup failed or found the same one, so that the map stays where it is. */
+function selectLocation(previous: UserLocation, next: UserLocation): UserLocation {
+    if (!previous.position) {
+        return next;
+    }
+    const isUnchanged =
+        next.status === previous.status && calculateDistanceMeters(previous.position, next.position) === 0;
+    return !next.position || isUnchanged ? previous : next;
 }
 
 /**
@@ -34,8 +44,7 @@ export function useUserLocation(): {location: UserLocation; relocate: () => void
         isLookupPending.current = true;
         const newLocation = await findLocation(services);
         isLookupPending.current = false;
-        // A failed lookup never replaces a known position.
-        setLocation(previous => (newLocation.position || !previous.position ? newLocation : previous));
+        setLocation(previous => selectLocation(previous, newLocation));
     }, [services]);
 
     const isExact = location.status === 'exact';

@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
     appName: {flex: 1},
     shortContent: {gap: SPACING.md, paddingTop: 0},
     question: {maxWidth: 280},
-    modes: {gap: SPACING.md},
-    upgrade: {marginTop: 'auto', marginBottom: -SPACING.lg, paddingHorizontal: 0},
+    modes: {flexGrow: 1, gap: SPACING.md},
+    upgrade: {marginTop: -SPACING.sm, marginBottom: -SPACING.lg, paddingHorizontal: 0},
 });

@@ -12,6 +12,6 @@ export interface Billing {
     purchase(productId: string): Promise<PurchaseResult>;
     restore(): Promise<Entitlement>;
     getEntitlement(): Promise<Entitlement>;
-    /** Resolves once the store's subscription page has opened. */
+    /** Opens the store's subscription page. The app asks for the Entitlement again when this resolves. */
     openManage(): Promise<void>;
 }

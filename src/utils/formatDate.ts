@@ -8,7 +8,7 @@ export function createDateFormatter(options: Intl.DateTimeFormatOptions): (time:
 
 export const formatShortMonth = createDateFormatter({month: 'short'});
 export const formatFullDate = createDateFormatter({day: 'numeric', month: 'long', year: 'numeric'});
-const formatTime = createDateFormatter({hour: 'numeric', minute: '2-digit'});
+const formatTime = createDateFormatter({timeStyle: 'short'});
 const formatMonth = createDateFormatter({month: 'long'});
 const formatMonthAndYear = createDateFormatter({month: 'long', year: 'numeric'});
 const formatDayAndMonth = createDateFormatter({day: 'numeric', month: 'short'});

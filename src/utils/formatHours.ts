@@ -11,7 +11,7 @@ function createMinuteFormatter(options: Intl.DateTimeFormatOptions): (minuteOfWe
     return minuteOfWeek => formatDate(MONDAY_MIDNIGHT_UTC + minuteOfWeek * MINUTE_MS);
 }
 
-const formatTime = createMinuteFormatter({hour: 'numeric', minute: '2-digit'});
+const formatTime = createMinuteFormatter({timeStyle: 'short'});
 const formatShortWeekday = createMinuteFormatter({weekday: 'short'});
 const formatLongWeekday = createMinuteFormatter({weekday: 'long'});
 

@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(colors => ({
     content: {alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
     cloches: {flexDirection: 'row', alignItems: 'flex-end', gap: 10, marginBottom: SPACING.xxl},
     raisedCloche: {marginBottom: 28},
-    title: {maxWidth: 290, fontSize: 35, lineHeight: 41, letterSpacing: -1},
+    title: {maxWidth: 270, fontSize: 35, lineHeight: 41, letterSpacing: -1},
 }));

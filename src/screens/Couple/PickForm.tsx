@@ -6,6 +6,7 @@ import {getCuisineIds, type Partner, PICK_COUNT} from '../../entities/couple';
 import type {Cuisine} from '../../entities/Cuisine';
 import {getPartnerLabel, getPickableCuisines} from '../../entities/Preferences';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useScreenMetrics} from '../../hooks/useScreenMetrics';
 import {OWNER_COLORS} from '../../styles/colors';
 import {toggleItem} from '../../utils/arrays';
 import {PickTray} from './PickTray';
@@ -20,6 +21,7 @@ interface PickFormProps {
 /** The grid in which one partner selects exactly PICK_COUNT cuisines. */
 export function PickForm({partner, subtitle, submitLabel, onSubmit}: PickFormProps): ReactElement {
     const preferences = usePreferences();
+    const {isNarrow} = useScreenMetrics();
     const cuisines = useMemo(() => getPickableCuisines(preferences), [preferences]);
     const [picks, setPicks] = useState<Cuisine[]>([]);
     const [blockedPickCount, setBlockedPickCount] = useState(0);
@@ -61,7 +63,7 @@ export function PickForm({partner, subtitle, submitLabel, onSubmit}: PickFormPro
                 <Button
                     label={submitLabel}
                     variant={color}
-                    trailingIcon="arrow-right"
+                    trailingIcon={isNarrow ? undefined : 'arrow-right'}
                     isDisabled={picks.length !== PICK_COUNT}
                     onPress={() => onSubmit(picks)}
                 />

@@ -20,14 +20,16 @@ interface PickListProps {
 }
 
 function PickList({partner, cuisines, decision}: PickListProps): ReactElement {
+    const preferences = usePreferences();
+    const {isNarrow} = useScreenMetrics();
     return (
         <Card style={styles.card}>
             <AppText variant="secondaryBold" color={OWNER_COLORS[partner]}>
-                {getPartnerLabel(usePreferences(), partner)}
+                {getPartnerLabel(preferences, partner)}
             </AppText>
             {cuisines.map((cuisine, index) => (
                 <View key={index} accessible style={styles.pick}>
-                    <CuisineImage cuisineId={cuisine.id} size={26} />
+                    {!isNarrow && <CuisineImage cuisineId={cuisine.id} size={26} />}
                     <View style={styles.pickText}>
                         <AppText
                             variant={cuisine.id === decision.resultCuisineId ? 'secondaryBold' : 'secondary'}

@@ -25,7 +25,7 @@ interface PickTrayProps {
 
 export function PickTray({picks, blockedPickCount, onRemove, children}: PickTrayProps): ReactElement {
     const styles = useStyles();
-    const {bottomPadding} = useScreenMetrics();
+    const {bottomPadding, isLargeText} = useScreenMetrics();
     const offset = useSharedValue(0);
     const shakeStyle = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
 
@@ -39,7 +39,11 @@ export function PickTray({picks, blockedPickCount, onRemove, children}: PickTray
     return (
         <View style={[styles.tray, {paddingBottom: bottomPadding}]}>
             {blockedPickCount > 0 && (
-                <Banner icon="information-outline" title={LIMIT_HINT} subtitle="Tap one of yours to make room." />
+                <Banner
+                    icon="information-outline"
+                    title={LIMIT_HINT}
+                    subtitle={isLargeText ? undefined : 'Tap one of yours to make room.'}
+                />
             )}
             <View style={styles.row}>
                 <Animated.View style={[styles.slots, shakeStyle]}>

@@ -21,7 +21,7 @@ import {PickLists} from './PickLists';
 export default function Result(picks: ScreenProps['Couple/Result']): ReactElement {
     const navigation = useNavigation();
     const preferences = usePreferences();
-    const {isShort, isNarrow} = useScreenMetrics();
+    const {isShort} = useScreenMetrics();
     const pool = createPool(picks);
     const {decision, result, isRolling, isRepeat, reroll} = useRoll({
         drawResult: () => drawFromPool(pool),
@@ -41,12 +41,7 @@ export default function Result(picks: ScreenProps['Couple/Result']): ReactElemen
                 <>
                     <FindRestaurantsButton decisionId={decision.id} onRollAgain={reroll} />
                     <ButtonRow>
-                        <RowButton
-                            label="Re-roll same picks"
-                            icon={isNarrow ? undefined : 'refresh'}
-                            variant="muted"
-                            onPress={reroll}
-                        />
+                        <RowButton label="Re-roll same picks" icon="refresh" variant="muted" onPress={reroll} />
                         <RowButton
                             label="Start over"
                             variant="muted"

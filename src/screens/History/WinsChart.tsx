@@ -8,6 +8,7 @@ import {countWins, type PickOwner} from '../../entities/couple';
 import type {Decision} from '../../entities/Decision';
 import {getPartnerLabel} from '../../entities/Preferences';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useScreenMetrics} from '../../hooks/useScreenMetrics';
 import {useColors} from '../../hooks/useTheme';
 import {OWNER_COLORS} from '../../styles/colors';
 import {RADIUS, SPACING} from '../../styles/metrics';
@@ -23,6 +24,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 export function WinsChart({decisions}: {decisions: readonly Decision[]}): ReactElement | null {
     const colors = useColors();
     const preferences = usePreferences();
+    const {isLargeText} = useScreenMetrics();
     const winCounts = useMemo(() => countWins(decisions), [decisions]);
     const sumWins = (owners: readonly PickOwner[]): number => owners.reduce((sum, owner) => sum + winCounts[owner], 0);
     const totalCount = sumWins(OWNERS);
@@ -30,7 +32,7 @@ export function WinsChart({decisions}: {decisions: readonly Decision[]}): ReactE
         return null;
     }
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, !isLargeText && styles.rowCard]}>
             <View aria-hidden style={styles.chart}>
                 <Svg width={CHART_SIZE} height={CHART_SIZE} style={StyleSheet.absoluteFill}>
                     {OWNERS.map((owner, index) => (
@@ -47,7 +49,7 @@ export function WinsChart({decisions}: {decisions: readonly Decision[]}): ReactE
                 </Svg>
                 <Icon name="heart-multiple" size={26} color="textSecondary" />
             </View>
-            <View style={styles.legend}>
+            <View style={[styles.legend, !isLargeText && styles.rowLegend]}>
                 <AppText variant="rowTitle" role="heading">
                     Whose picks won
                 </AppText>
@@ -74,16 +76,16 @@ export function WinsChart({decisions}: {decisions: readonly Decision[]}): ReactE
 
 const styles = StyleSheet.create({
     card: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
         gap: SPACING.lg,
         marginTop: SPACING.sm,
         padding: SPACING.lg,
     },
+    rowCard: {flexDirection: 'row'},
     chart: {width: CHART_SIZE, height: CHART_SIZE, alignItems: 'center', justifyContent: 'center'},
-    legend: {flexGrow: 1, maxWidth: '100%', gap: SPACING.xs},
+    legend: {alignSelf: 'stretch', gap: SPACING.xs},
+    rowLegend: {flex: 1},
     entry: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
     swatch: {width: 10, height: 10, borderRadius: RADIUS.pill},
-    label: {flexGrow: 1, flexShrink: 1},
+    label: {flex: 1},
 });

@@ -34,8 +34,10 @@ export default function Overview(): ReactElement {
                         icon="star-four-points-outline"
                         title="Manage subscription"
                         subtitle={isSubscribed ? 'Plus is active' : 'You’re on the free plan'}
-                        trailingIcon="open-in-new"
-                        onPress={manageSubscription}
+                        trailingIcon="chevron-right"
+                        onPress={
+                            isSubscribed ? manageSubscription : () => navigation.showModal({name: 'Upgrade/Offers'})
+                        }
                     />
                     <ListRow
                         icon="restore"

@@ -8,7 +8,7 @@ import {isDecisionEditable} from '../../entities/Decision';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useNow} from '../../hooks/useNow';
 import {useScreenMetrics} from '../../hooks/useScreenMetrics';
-import {SCREEN_MARGIN, SPACING} from '../../styles/metrics';
+import {ROW_HEIGHT, SCREEN_MARGIN, SPACING} from '../../styles/metrics';
 import {formatRelativeDay} from '../../utils/formatDate';
 import {formatDistance, formatReviewCount} from '../../utils/formatNumber';
 import {Attributions} from './Attributions';
@@ -18,6 +18,8 @@ import {VenueFacts} from './VenueFacts';
 import {VenueInfo} from './VenueInfo';
 
 const MAX_TITLE_NAME_LENGTH = 26;
+// The four rows of VenueInfo, with their separators.
+const INFO_HEIGHT = 4 * ROW_HEIGHT + SPACING.sm;
 
 interface DetailSheetProps extends DetailActionsProps {
     distanceMeters?: number;
@@ -29,22 +31,23 @@ export function DetailSheet({distanceMeters, onClose, ...actionProps}: DetailShe
     const now = useNow();
     const {isShort, isLargeText} = useScreenMetrics();
     const isChosen = decision.chosenVenueId === venue.id;
-    const isNameSmall = isShort || isLargeText || venue.name.length > MAX_TITLE_NAME_LENGTH;
+    const isNameLong = venue.name.length > MAX_TITLE_NAME_LENGTH;
+    // Where space is short, the header cuts a long name, and the body repeats it in full.
+    const isCompact = isShort || isLargeText;
     useAnnouncement(venue.name);
 
+    const distance = distanceMeters === undefined ? '' : `${formatDistance(distanceMeters)} away`;
+    const facts = <VenueFacts rating={venue.rating} facts={[formatReviewCount(venue.reviewCount), distance]} />;
     const header = (
         <View style={styles.header}>
             <View style={styles.heading}>
-                <AppText variant={isNameSmall ? 'heading' : 'title'} role="heading" numberOfLines={isLargeText ? 2 : 4}>
+                <AppText
+                    variant={isCompact || isNameLong ? 'heading' : 'title'}
+                    role="heading"
+                    numberOfLines={isCompact ? 2 : undefined}>
                     {venue.name}
                 </AppText>
-                <VenueFacts
-                    rating={venue.rating}
-                    facts={[
-                        formatReviewCount(venue.reviewCount),
-                        distanceMeters === undefined ? '' : `${formatDistance(distanceMeters)} away`,
-                    ]}
-                />
+                {!isLargeText && facts}
                 {isChosen && (
                     <AppText variant="secondaryBold" color="success">
                         <Icon name="check-circle" size={15} color="success" /> Your choice ·{' '}
@@ -61,8 +64,11 @@ export function DetailSheet({distanceMeters, onClose, ...actionProps}: DetailShe
             testID="detail-sheet"
             {...useSheetPlacement()}
             header={header}
+            minBodyHeight={isShort ? undefined : INFO_HEIGHT}
             renderBody={bottomPadding => (
                 <ScrollView contentContainerStyle={[styles.body, {paddingBottom: bottomPadding + SPACING.sm}]}>
+                    {isCompact && isNameLong && <AppText variant="secondaryBold">{venue.name}</AppText>}
+                    {isLargeText && facts}
                     <VenueInfo venue={venue} />
                     {!isChosen && !isDecisionEditable(decision, now) && (
                         <AppText variant="secondary" color="textSecondary" align="center">

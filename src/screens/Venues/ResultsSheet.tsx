@@ -11,9 +11,11 @@ import type {Venue} from '../../entities/Venue';
 import {useIsSubscribed} from '../../hooks/useIsSubscribed';
 import {useNow} from '../../hooks/useNow';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useNavigation} from '../../hooks/useScreenContext';
 import {useScreenMetrics} from '../../hooks/useScreenMetrics';
 import {SCREEN_MARGIN, SPACING} from '../../styles/metrics';
 import {Attributions} from './Attributions';
+import {LocationBanner} from './LocationBanner';
 import {useSheetPlacement} from './MapFrame';
 import {ResultBanners, UpgradeBanner} from './ResultBanners';
 import {ResultsTitle} from './ResultsTitle';
@@ -32,12 +34,13 @@ interface ResultsSheetProps {
 export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps): ReactElement {
     const {search, rankedVenues} = nearby;
     const {result} = search;
+    const navigation = useNavigation();
     const now = useNow();
     const {sortOrder} = usePreferences();
     const isSubscribed = useIsSubscribed();
     const {isShort, isLargeText} = useScreenMetrics();
     const [isRadiusOpen, setIsRadiusOpen] = useState(false);
-    const message = getSearchMessage(nearby, onRollAgain);
+    const message = getSearchMessage(nearby, {onRollAgain, onGoHome: () => navigation.popToHome()});
     // Where space is short, the sort selector and the footer scroll with the list.
     const isCompact = isShort || isLargeText;
 
@@ -46,6 +49,8 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
         setIsRadiusOpen(false);
     }
 
+    // With large text, this banner would not fit above the sheet.
+    const locationBanner = isLargeText && <LocationBanner nearby={nearby} />;
     const listFooter = result && rankedVenues.length > 0 && (
         <View style={styles.listFooter}>
             {!isSubscribed && <UpgradeBanner result={result} />}
@@ -57,8 +62,10 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
         const contentStyle = {paddingHorizontal: SCREEN_MARGIN, paddingBottom};
         if (message) {
             return (
-                <ScrollView contentContainerStyle={contentStyle}>
+                <ScrollView contentContainerStyle={[contentStyle, styles.message]}>
                     <SearchMessageView message={message} />
+                    {locationBanner}
+                    {result && <Attributions attributions={result.attributions} />}
                 </ScrollView>
             );
         }
@@ -76,6 +83,7 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
                 ListHeaderComponent={
                     <View style={styles.listHeader}>
                         {isCompact && <SortSelector />}
+                        {locationBanner}
                         <ResultBanners result={result} isSaved={search.status === 'saved'} now={now} />
                     </View>
                 }
@@ -126,6 +134,7 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
 
 const styles = StyleSheet.create({
     header: {gap: SPACING.md},
+    message: {flexGrow: 1, justifyContent: 'center'},
     listHeader: {gap: SPACING.sm},
     listFooter: {gap: 6},
 });

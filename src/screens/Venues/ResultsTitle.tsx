@@ -38,24 +38,30 @@ export function ResultsTitle({nearby, isRadiusOpen, onToggleRadius}: ResultsTitl
     const {isLargeText, isNarrow} = useScreenMetrics();
     const summary = formatSummary(nearby);
     useAnnouncement(nearby.rankedVenues.length > 0 ? summary : null);
+    const summaryText = (
+        <AppText variant="secondary" color="textSecondary">
+            {summary}
+        </AppText>
+    );
     return (
-        <View style={styles.row}>
-            {!isLargeText && !isNarrow && <CuisineImage cuisineId={nearby.cuisine.id} size={46} />}
-            <View style={styles.text}>
-                <AppText variant="heading" role="heading" numberOfLines={2}>
-                    {nearby.cuisine.name} nearby
-                </AppText>
-                <AppText variant="secondary" color="textSecondary">
-                    {summary}
-                </AppText>
+        <View>
+            <View style={styles.row}>
+                {!isLargeText && !isNarrow && <CuisineImage cuisineId={nearby.cuisine.id} size={46} />}
+                <View style={styles.text}>
+                    <AppText variant="heading" role="heading" numberOfLines={2}>
+                        {nearby.cuisine.name} nearby
+                    </AppText>
+                    {!isLargeText && summaryText}
+                </View>
+                <Chip
+                    text={`${nearby.radiusKm} km`}
+                    label={`Radius, ${nearby.radiusKm} km`}
+                    trailingIcon={isRadiusOpen ? 'chevron-up' : 'chevron-down'}
+                    aria-expanded={isRadiusOpen}
+                    onPress={onToggleRadius}
+                />
             </View>
-            <Chip
-                text={`${nearby.radiusKm} km`}
-                label={`Radius, ${nearby.radiusKm} km`}
-                trailingIcon={isRadiusOpen ? 'chevron-up' : 'chevron-down'}
-                aria-expanded={isRadiusOpen}
-                onPress={onToggleRadius}
-            />
+            {isLargeText && summaryText}
         </View>
     );
 }

@@ -9,6 +9,7 @@ import type {Venue} from '../../entities/Venue';
 import {useDecision} from '../../hooks/useDecision';
 import {useMapCamera} from '../../hooks/useMapCamera';
 import {useNavigation} from '../../hooks/useScreenContext';
+import {useScreenMetrics} from '../../hooks/useScreenMetrics';
 import type {ScreenProps} from '../../utils/routes';
 import {DetailSheet} from './DetailSheet';
 import {LocationBanner} from './LocationBanner';
@@ -18,6 +19,7 @@ import {useNearbyVenues} from './useNearbyVenues';
 
 export default function Search({decisionId, onRollAgain}: ScreenProps['Venues/Search']): ReactElement {
     const navigation = useNavigation();
+    const {isLargeText} = useScreenMetrics();
     const decision = useDecision(decisionId);
     const [cuisine] = useState(() => getResultCuisine(decision));
     const nearby = useNearbyVenues(cuisine);
@@ -85,7 +87,7 @@ export default function Search({decisionId, onRollAgain}: ScreenProps['Venues/Se
                         />
                     )
                 }
-                banner={search.status !== 'offline' && <LocationBanner status={location.status} />}
+                banner={!isLargeText && <LocationBanner nearby={nearby} isFloating />}
             />
             {/* The list stays mounted behind the detail, which keeps its scroll position. */}
             <View

@@ -20,6 +20,11 @@ export interface SearchMessage {
     action?: {label: string; icon?: IconName; onPress: () => void};
 }
 
+interface MessageActions {
+    onRollAgain: () => void;
+    onGoHome: () => void;
+}
+
 function getNoResultsMessage(nearby: NearbyVenues, onRollAgain: () => void): SearchMessage {
     const nextRadiusKm = getNextRadiusKm(nearby.radiusKm);
     return nextRadiusKm
@@ -36,7 +41,7 @@ function getNoResultsMessage(nearby: NearbyVenues, onRollAgain: () => void): Sea
 }
 
 /** What the sheet says in place of a list. Null while loading, and when there are venues to show. */
-export function getSearchMessage(nearby: NearbyVenues, onRollAgain: () => void): SearchMessage | null {
+export function getSearchMessage(nearby: NearbyVenues, {onRollAgain, onGoHome}: MessageActions): SearchMessage | null {
     const {search} = nearby;
     switch (search.status) {
         case 'loading':
@@ -52,6 +57,7 @@ export function getSearchMessage(nearby: NearbyVenues, onRollAgain: () => void):
                 icon: 'cloud-off-outline',
                 title: "You're offline. The cuisine decider still works.",
                 hint: 'Places will load as soon as you’re back online.',
+                action: {label: 'Home', icon: 'home-outline', onPress: onGoHome},
             };
         case 'error':
             return {
@@ -100,7 +106,7 @@ export function SearchMessageView({message: {icon, title, hint}}: {message: Sear
 }
 
 const useStyles = createThemedStyles(colors => ({
-    message: {gap: SPACING.xs, paddingVertical: SPACING.lg},
+    message: {gap: SPACING.xs, paddingVertical: SPACING.sm},
     illustration: {alignSelf: 'center', marginBottom: SPACING.sm},
     iconCircle: {
         width: ILLUSTRATION_SIZE,

@@ -49,7 +49,8 @@ export function VenueRow({rankedVenue: {venue, rank, distanceMeters}, now, onPre
                 </AppText>
                 <VenueFacts
                     rating={venue.rating}
-                    facts={isLargeText ? [distance, reviews] : [reviews || venue.address]}
+                    reviewCount={venue.reviewCount}
+                    facts={[venue.rating === null ? reviews : '', isLargeText ? distance : venue.address]}
                     numberOfLines={isLargeText ? 2 : 1}
                 />
                 {isStatusBelow && statusView}

@@ -1,7 +1,7 @@
 import {AccessibilityInfo} from 'react-native';
 import {ObservableValue} from '../Observable';
 
-const NOTICE_DURATION_MS = 6000;
+const NOTICE_DURATION_MS = 5000;
 
 export interface Notice {
     message: string;

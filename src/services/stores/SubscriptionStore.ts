@@ -59,8 +59,9 @@ export class SubscriptionStore extends Observable {
         return this.isSubscribed();
     }
 
-    openManage(): Promise<void> {
-        return awaitWithTimeout(this.billing.openManage(), REQUEST_TIMEOUT_MS);
+    async openManage(): Promise<void> {
+        await this.billing.openManage();
+        await this.refresh();
     }
 
     private saveEntitlement(entitlement: Entitlement): void {
