@@ -2,11 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createInactiveEntitlement, type Entitlement, isEntitlement} from '../src/entities/Entitlement';
 import type {Offer} from '../src/entities/Offer';
 import type {Billing, PurchaseResult} from '../src/services/Billing';
+import {showConfirmationAlert} from '../src/services/showConfirmationAlert';
 import {parseJson} from '../src/utils/guards';
 import {DAY_MS, REQUEST_TIMEOUT_MS} from '../src/utils/time';
 import {waitForDuration} from './waitForDuration';
 
-export const BILLING_OUTCOMES = ['succeed', 'cancel', 'fail', 'slow', 'unreachable'] as const;
+export const BILLING_OUTCOMES = ['succeed', 'cancel', 'fail', 'slow', 'unreachable', 'noOffers'] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const STORE_ACCOUNT_KEY = 'dev:storeAccount';
@@ -22,9 +23,11 @@ export class FakeBilling implements Billing {
     /** `cancel` and `fail` affect purchases; `slow` and `unreachable` affect every call. */
     outcome: BillingOutcome = 'succeed';
 
+    constructor(private readonly requestConfirmation = showConfirmationAlert) {}
+
     async getOffers(): Promise<Offer[]> {
         await this.connect();
-        return OFFERS;
+        return this.outcome === 'noOffers' ? [] : OFFERS;
     }
 
     async purchase(productId: string): Promise<PurchaseResult> {
@@ -56,14 +59,17 @@ export class FakeBilling implements Billing {
             : createInactiveEntitlement(now);
     }
 
-    /** There is no store page to open, so the app shows its notice for that failure. */
+    /** A dialog stands in for the store's page. */
     async openManage(): Promise<void> {
-        throw new Error('FakeBilling has no subscription page');
-    }
-
-    /** Ends the subscription in the store account. The app learns of it at its next refresh. */
-    endSubscription(): Promise<void> {
-        return AsyncStorage.removeItem(STORE_ACCOUNT_KEY);
+        await this.connect();
+        const isConfirmed = await this.requestConfirmation({
+            title: 'Fake store',
+            message: 'End the subscription now?',
+            confirmLabel: 'End',
+        });
+        if (isConfirmed) {
+            await AsyncStorage.removeItem(STORE_ACCOUNT_KEY);
+        }
     }
 
     private async connect(): Promise<void> {

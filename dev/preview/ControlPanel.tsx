@@ -12,11 +12,11 @@ const LABELS: Record<SettingName, string> = {
 interface ControlPanelProps {
     settings: PreviewSettings;
     onChange: (name: SettingName, value: string) => void;
-    onEndSubscription: () => void;
+
     onClearData: () => void;
 }
 
-export function ControlPanel({settings, onChange, onEndSubscription, onClearData}: ControlPanelProps): ReactElement {
+export function ControlPanel({settings, onChange, onClearData}: ControlPanelProps): ReactElement {
     return (
         <aside>
             <h1>Forkflip preview</h1>
@@ -31,7 +31,7 @@ export function ControlPanel({settings, onChange, onEndSubscription, onClearData
                     </select>
                 </label>
             ))}
-            <button onClick={onEndSubscription}>End subscription</button>
+
             <button onClick={onClearData}>Clear app data</button>
         </aside>
     );

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createRoot} from 'react-dom/client';
 import {Dimensions} from 'react-native';
+import type {Confirmation} from '../../src/services/Services';
 import {VenueApi} from '../../src/services/VenueApi';
 import {startApp} from '../../src/startApp';
 import {FakeBilling} from '../FakeBilling';
@@ -12,11 +13,12 @@ import {PhoneFrame} from './PhoneFrame';
 import {PreviewMap} from './PreviewMap';
 import {PreviewNavigator} from './PreviewNavigator';
 import {PHONES, readSettings, type SettingName, writeSetting} from './previewSettings';
+import {suppressClicksAfterDrags} from './suppressClicksAfterDrags';
 
 const navigator = new PreviewNavigator();
 const geolocation = new FakeGeolocation();
 const network = new FakeNetwork();
-const billing = new FakeBilling();
+const billing = new FakeBilling(showConfirmationDialog);
 const root = createRoot(document.getElementById('root')!);
 
 function changeSetting(name: SettingName, value: string): void {
@@ -28,8 +30,13 @@ function changeSetting(name: SettingName, value: string): void {
     }
 }
 
-async function reloadAfter(task: Promise<void>): Promise<void> {
-    await task;
+async function showConfirmationDialog({title, message}: Confirmation): Promise<boolean> {
+    // eslint-disable-next-line no-alert -- the browser's dialog stands in for the native alert
+    return window.confirm(`${title}\n\n${message}`);
+}
+
+async function clearAppData(): Promise<void> {
+    await AsyncStorage.clear();
     window.location.reload();
 }
 
@@ -45,16 +52,12 @@ function applySettings(): void {
             <main className={`text-${settings.text}`}>
                 <PhoneFrame navigator={navigator} phone={PHONES[settings.phone]} />
             </main>
-            <ControlPanel
-                settings={settings}
-                onChange={changeSetting}
-                onEndSubscription={() => reloadAfter(billing.endSubscription())}
-                onClearData={() => reloadAfter(AsyncStorage.clear())}
-            />
+            <ControlPanel settings={settings} onChange={changeSetting} onClearData={clearAppData} />
         </>,
     );
 }
 
+suppressClicksAfterDrags();
 applySettings();
 startApp({
     navigator,
@@ -63,5 +66,5 @@ startApp({
     connectivity: network.connectivity,
     billing,
     venueApi: new VenueApi('/api', network.sendRequest),
-    requestConfirmation: async ({title, message}) => window.confirm(`${title}\n\n${message}`),
+    requestConfirmation: showConfirmationDialog,
 });

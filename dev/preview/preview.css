@@ -69,6 +69,7 @@ aside button {
 }
 [data-testid='covered-screen'] {
     visibility: hidden;
+    opacity: 0;
 }
 
 .map {
@@ -104,7 +105,7 @@ aside button {
     pointer-events: none;
 }
 
-/* Large text, with the caps of getMaxFontScale. Icons, the map and the top bar keep their size. */
+/* Large text, with the caps of getMaxFontScale. Icons, the map, the reel and the top bar keep their size. */
 .text-200 :is([dir='auto'], input) {
     zoom: 2;
 }
@@ -118,6 +119,6 @@ aside button {
     min-height: 24px;
 }
 .text-200 [dir='auto'][style*='MaterialDesignIcons'],
-.text-200 :is(.map, [data-testid='top-bar']) [dir='auto'] {
+.text-200 :is(.map, [data-testid='top-bar'], [data-testid='reel']) [dir='auto'] {
     zoom: 1;
 }
