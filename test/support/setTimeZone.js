@@ -1,0 +1,4 @@
+/** Gives the test workers the same time zone on every machine. */
+module.exports = function setTimeZone() {
+    process.env.TZ = 'Europe/London';
+};
