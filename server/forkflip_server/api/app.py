@@ -10,7 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from forkflip_server.api.errors import RedactedErrorMiddleware, handle_database_error
 from forkflip_server.api.routes import create_router
 from forkflip_server.ip_locator import IpLocator, MmdbIpLocator
-from forkflip_server.search.pool import DATABASE_ERRORS, ReadPool
+from forkflip_server.search.pool import DatabaseUnavailableError, ReadPool
 from forkflip_server.search.repository import VenueRepository
 from forkflip_server.settings import Settings
 
@@ -35,8 +35,7 @@ def create_app(settings: Settings, ip_locator: IpLocator | None = None) -> FastA
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.include_router(create_router(VenueRepository(pool), ip_locator))
-    for error_type in DATABASE_ERRORS:
-        app.add_exception_handler(error_type, handle_database_error)
+    app.add_exception_handler(DatabaseUnavailableError, handle_database_error)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(RedactedErrorMiddleware)
     return app

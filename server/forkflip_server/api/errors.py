@@ -14,7 +14,7 @@ logger = logging.getLogger("uvicorn.error")
 
 
 async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("The database is unavailable: %s", type(error).__name__)
+    logger.error("The database is unavailable: %s", error)
     return JSONResponse({"detail": "The database is unavailable."}, status_code=503)
 
 

@@ -5,26 +5,10 @@ from typing import Annotated, Any
 from fastapi import APIRouter, HTTPException, Query, Request, Response
 
 from forkflip_server.api.models import ErrorResponse, Health, Position, VenueSearchResponse
+from forkflip_server.api.search_query import SearchQuery, SearchRoute
 from forkflip_server.category_key import normalize_category_key
 from forkflip_server.ip_locator import IpLocator
-from forkflip_server.search.area import MAX_RADIUS_KM
 from forkflip_server.search.repository import SearchResult, VenueRepository
-
-MAX_CATEGORY_KEY_LENGTH = 100
-
-CategoryKey = Annotated[
-    str,
-    Query(
-        alias="categoryKey",
-        min_length=1,
-        max_length=MAX_CATEGORY_KEY_LENGTH,
-        pattern=r"^[^\x00]*$",
-        description="A cuisine in any script. Case, accents and punctuation are ignored.",
-    ),
-]
-Latitude = Annotated[float, Query(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Query(ge=-180, le=180, allow_inf_nan=False)]
-RadiusKm = Annotated[float, Query(alias="radiusKm", gt=0, le=MAX_RADIUS_KM, allow_inf_nan=False)]
 
 # A cache would store the position in a search's URL, or give one client's position to another.
 NO_STORE_HEADERS = {"Cache-Control": "no-store"}
@@ -39,12 +23,20 @@ UNAVAILABLE_RESPONSE: dict[str, Any] = {
 def create_router(repository: VenueRepository, ip_locator: IpLocator | None) -> APIRouter:
     router = APIRouter(responses={503: UNAVAILABLE_RESPONSE})
 
-    @router.get("/venues", operation_id="searchVenues", response_model=VenueSearchResponse)
-    async def search_venues(category_key: CategoryKey, lat: Latitude, lon: Longitude, radius_km: RadiusKm) -> Response:
+    async def search_venues(query: Annotated[SearchQuery, Query()]) -> Response:
         """Return the venues of one cuisine within `radiusKm` of a position: nearest first, at most 1,000."""
-        result = await repository.search_venues(normalize_category_key(category_key), lat, lon, radius_km)
+        category_key = normalize_category_key(query.category_key)
+        result = await repository.search_venues(category_key, query.lat, query.lon, query.radius_km)
         body = _render_search_response(result, ip_locator)
         return Response(body, media_type="application/json", headers=NO_STORE_HEADERS)
+
+    router.add_api_route(
+        "/venues",
+        search_venues,
+        operation_id="searchVenues",
+        response_model=VenueSearchResponse,
+        route_class_override=SearchRoute,
+    )
 
     @router.get(
         "/locate",

@@ -20,13 +20,13 @@ class SearchResult(NamedTuple):
 class VenueRepository:
     def __init__(self, pool: ReadPool) -> None:
         self._pool = pool
-        self._search_sql = pool.compile_statement(build_search_statement())
-        self._health_sql = pool.compile_statement(select(func.count()).select_from(dataset))
+        self._search_statement = pool.compile_statement(build_search_statement())
+        self._health_statement = pool.compile_statement(select(func.count()).select_from(dataset))
 
     async def search_venues(self, category_key: str, lat: float, lon: float, radius_km: float) -> SearchResult:
         parameters = create_search_parameters(category_key, lat, lon, radius_km)
-        return SearchResult(*await self._pool.fetch_row(self._search_sql, parameters))
+        return SearchResult(*await self._pool.fetch_row(self._search_statement, parameters))
 
     async def check_database(self) -> None:
         """Raise unless the database is reachable and migrated."""
-        await self._pool.fetch_row(self._health_sql, {})
+        await self._pool.fetch_row(self._health_statement, {})

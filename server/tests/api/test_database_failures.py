@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.databases import connect_to_maintenance_database, create_temporary_database, get_database_name
+from forkflip_server.search import pool
 from tests.support import create_client, get_unreachable_database_url, search_venues
 
 
@@ -56,17 +57,32 @@ def test_first_search_after_an_outage_succeeds(engine, database_url, client, out
     assert search_venues(client).status_code == 200
 
 
-@pytest.mark.parametrize(
-    ("timeout_name", "timeout", "expected_error_name"),
-    [("STATEMENT_TIMEOUT_MS", 100, "QueryCanceled"), ("TOTAL_TIMEOUT_SECONDS", 0.1, "TimeoutError")],
-)
-def test_search_past_a_timeout_returns_a_503(
-    engine, client, monkeypatch, caplog, timeout_name, timeout, expected_error_name
-):
-    monkeypatch.setattr(f"forkflip_server.search.pool.{timeout_name}", timeout)
-
+def search_locked_table(engine, client):
     with engine.begin() as connection:
         connection.execute(text("LOCK TABLE venue_category"))
-        response = search_venues(client)
+        return search_venues(client)
 
-    assert (response.status_code, caplog.messages) == (503, [f"The database is unavailable: {expected_error_name}"])
+
+def test_search_past_the_statement_timeout_returns_a_503(engine, client, monkeypatch, caplog):
+    monkeypatch.setitem(pool.SESSION_SETTINGS, "statement_timeout", "200ms")
+
+    response = search_locked_table(engine, client)
+
+    assert (response.status_code, caplog.messages) == (503, ["The database is unavailable: QueryCanceledError"])
+
+
+def test_search_past_the_total_timeout_returns_a_503(engine, client, monkeypatch, caplog):
+    monkeypatch.setattr(pool, "TOTAL_TIMEOUT_SECONDS", 0.2)
+
+    response = search_locked_table(engine, client)
+
+    assert (response.status_code, caplog.messages) == (503, ["The database is unavailable: TimeoutError"])
+
+
+def test_search_after_a_timeout_succeeds(engine, client, monkeypatch):
+    search_venues(client)
+    with monkeypatch.context() as patch:
+        patch.setattr(pool, "TOTAL_TIMEOUT_SECONDS", 0.2)
+        search_locked_table(engine, client)
+
+    assert search_venues(client).status_code == 200

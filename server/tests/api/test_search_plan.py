@@ -10,8 +10,9 @@ from tests.support import insert_venues
 
 async def explain_search(database_url):
     pool = ReadPool(database_url)
-    sql = pool.compile_statement(build_search_statement())
-    [plan] = await pool.fetch_row(f"EXPLAIN (FORMAT YAML) {sql}", create_search_parameters("thai", 51.5, -0.1, 3))
+    statement = pool.compile_statement(build_search_statement())
+    statement.string = f"EXPLAIN (FORMAT YAML) {statement.string}"
+    [plan] = await pool.fetch_row(statement, create_search_parameters("thai", 51.5, -0.1, 3))
     await pool.close()
     return plan
 
