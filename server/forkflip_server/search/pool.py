@@ -35,7 +35,7 @@ class DatabaseUnavailableError(Exception):
 class ReadPool:
     """Runs statements that SQLAlchemy has compiled directly on its pooled asyncpg connections.
 
-    For a typical search, this takes about a third of the CPU time of `AsyncConnection.execute` on psycopg.
+    For a typical search, this takes under half the CPU time of `AsyncConnection.execute` on psycopg.
     """
 
     def __init__(self, database_url: str) -> None:
@@ -61,7 +61,7 @@ class ReadPool:
         try:
             async with asyncio.timeout(TOTAL_TIMEOUT_SECONDS), self._semaphore:
                 return await self._execute(statement.string, arguments)
-        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, asyncpg.InternalClientError) as error:
             raise DatabaseUnavailableError(type(error).__name__) from error
         except EmulatedDBAPIException as error:  # SQLAlchemy wraps what asyncpg raises while connecting.
             raise DatabaseUnavailableError(type(error.driver_exception).__name__) from error
@@ -74,8 +74,8 @@ class ReadPool:
             connection = cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
             try:
                 return await connection.fetchrow(sql, *arguments)
-            except asyncio.CancelledError:
-                # The connection is unusable until the database answers, which an unresponsive one never does.
+            except BaseException:
+                # After a cancellation or a server shutdown, the connection can be open but unusable.
                 connection.terminate()
                 raise
 
