@@ -1,6 +1,6 @@
 import {type PointerEvent, type ReactElement, useState} from 'react';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {getPinSize, USER_DOT_SIZE, UserDot, VenuePin} from '../../src/components/MapMarkers';
+import {getPinGeometry, getPinZIndex, USER_DOT_SIZE, UserDot, VenuePin} from '../../src/components/MapMarkers';
 import {getLongitudeScale, type Position, wrapLongitude} from '../../src/entities/Position';
 import {scaleRegion} from '../../src/entities/Region';
 import type {VenueMapProps} from '../../src/services/Services';
@@ -66,16 +66,22 @@ export function PreviewMap(props: VenueMapProps): ReactElement {
                     <UserDot />
                 </div>
             )}
-            {[...pins].reverse().map(pin => (
-                <button
-                    key={pin.venue.id}
-                    className={pin.isSelected ? 'pin selected' : 'pin'}
-                    aria-label={`Pin: ${pin.venue.name}`}
-                    style={projectPosition(pin.venue, getPinSize(pin).width / 2, getPinSize(pin).height)}
-                    onClick={() => onPinPress?.(pin.venue.id)}>
-                    <VenuePin pin={pin} />
-                </button>
-            ))}
+            {pins.map(pin => {
+                const {width: pinWidth, height: pinHeight, anchorY} = getPinGeometry(pin);
+                return (
+                    <button
+                        key={pin.venue.id}
+                        className="pin"
+                        aria-label={`Pin: ${pin.venue.name}`}
+                        style={{
+                            ...projectPosition(pin.venue, pinWidth / 2, pinHeight * anchorY),
+                            zIndex: getPinZIndex(pin),
+                        }}
+                        onClick={() => onPinPress?.(pin.venue.id)}>
+                        <VenuePin pin={pin} />
+                    </button>
+                );
+            })}
         </div>
     );
 }

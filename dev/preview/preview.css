@@ -97,9 +97,7 @@ aside button {
     background: none;
     cursor: pointer;
 }
-.pin.selected {
-    z-index: 1;
-}
+
 .user-dot {
     position: absolute;
     pointer-events: none;

@@ -27,7 +27,7 @@ export function createApiVenue(fields: Partial<ApiVenue>): ApiVenue {
         address: '',
         rating: null,
         reviewCount: null,
-        categoryKeys: [],
+        categoryKeys: ['thai'],
         phone: null,
         website: null,
         hours: null,

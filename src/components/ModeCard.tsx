@@ -11,6 +11,7 @@ import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
 const COMPACT_ART_SCALE = 0.58;
+const TALL_ART_SCALE = 1.2;
 
 /** A plate that decorates the card, positioned from its top right corner. */
 export interface CardPlate {
@@ -26,14 +27,17 @@ interface ModeCardProps {
     icon: IconName;
     color: ColorName;
     plates: readonly CardPlate[];
+    /** Enlarges the plates, for a card that has grown into free space. */
+    isTall: boolean;
     onPress: () => void;
 }
 
 /** One of Home's two large buttons. */
-export function ModeCard({title, subtitle, icon, color, plates, onPress}: ModeCardProps): ReactElement {
+export function ModeCard({title, subtitle, icon, color, plates, isTall, onPress}: ModeCardProps): ReactElement {
     const colors = useColors();
     const {isShort, isNarrow, isLargeText} = useScreenMetrics();
-    const artScale = isShort || isNarrow || isLargeText ? COMPACT_ART_SCALE : 1;
+    const artScale =
+        (isShort || isNarrow || isLargeText ? COMPACT_ART_SCALE : 1) * (isTall && !isLargeText ? TALL_ART_SCALE : 1);
     return (
         <Touchable
             label={title}

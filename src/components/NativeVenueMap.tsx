@@ -4,8 +4,8 @@ import MapView, {type LatLng, type MapMarkerProps, type Region as MapRegion, Mar
 import type {Position} from '../entities/Position';
 import {isRegionShown, type Region} from '../entities/Region';
 import {useIsDarkTheme} from '../hooks/useTheme';
-import type {VenueMapProps} from '../services/Services';
-import {getPinSize, UserDot, VenuePin} from './MapMarkers';
+import type {MapPin, VenueMapProps} from '../services/Services';
+import {getPinGeometry, getPinZIndex, UserDot, VenuePin} from './MapMarkers';
 
 const CAMERA_DURATION_MS = 350;
 const MARKER_DRAW_DURATION_MS = 500;
@@ -16,6 +16,12 @@ function createCoordinate({lat, lon}: Position): LatLng {
 
 function createMapRegion(region: Region): MapRegion {
     return {...createCoordinate(region), latitudeDelta: region.latDelta, longitudeDelta: region.lonDelta};
+}
+
+/** Google Maps positions a marker by `anchor`, and Apple Maps by `centerOffset`. */
+function getAnchorProps(pin: MapPin): Pick<MapMarkerProps, 'anchor' | 'centerOffset'> {
+    const {height, anchorY} = getPinGeometry(pin);
+    return {anchor: {x: 0.5, y: anchorY}, centerOffset: {x: 0, y: (0.5 - anchorY) * height}};
 }
 
 /** Stops tracking its content once that is drawn; otherwise Android rasterizes every marker on every frame. */
@@ -77,8 +83,8 @@ function ThemedMap(props: VenueMapProps & {theme: 'light' | 'dark'}): ReactEleme
                 <StaticMarker
                     key={[pin.venue.id, pin.rank, pin.isSelected].join(':')}
                     coordinate={createCoordinate(pin.venue)}
-                    centerOffset={{x: 0, y: -getPinSize(pin).height / 2}}
-                    zIndex={pin.isSelected ? 2 : 1}
+                    {...getAnchorProps(pin)}
+                    zIndex={getPinZIndex(pin)}
                     accessibilityRole="button"
                     accessibilityLabel={`Pin: ${pin.venue.name}`}
                     onPress={() => onPinPress?.(pin.venue.id)}>

@@ -28,7 +28,7 @@ const MAX_SLOT_COUNT = 10;
 const RESULT_SLOT_INDEX = 3;
 const MIN_TRAVEL_SLOT_COUNT = 18;
 // Decelerates, overshoots by a fraction of a slot, and settles.
-const REEL_EASING = Easing.bezier(0.15, 0.7, 0.3, 1.06);
+const REEL_EASING = Easing.bezier(0.3, 0.6, 0.6, 1.08);
 
 interface SlotProps {
     cuisine: Cuisine;

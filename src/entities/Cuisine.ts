@@ -1,4 +1,5 @@
 import {isBoolean, isNumber, isObjectOf, isString} from '../utils/guards';
+import {capitalize} from '../utils/text';
 
 export interface Cuisine {
     id: string;
@@ -53,9 +54,14 @@ export const BUILT_IN_CUISINES: readonly Cuisine[] = Object.entries(CATALOGUE).m
 }));
 
 export function isBuiltInCuisineId(cuisineId: string): cuisineId is BuiltInCuisineId {
-    return cuisineId in CATALOGUE;
+    return Object.hasOwn(CATALOGUE, cuisineId);
 }
 
 export function getDishes(cuisineId: string): readonly string[] {
     return isBuiltInCuisineId(cuisineId) ? CATALOGUE[cuisineId].dishes : [];
+}
+
+/** The built-in cuisine's name, or else the key as words: "sri_lankan" gives "Sri lankan". */
+export function getCategoryName(categoryKey: string): string {
+    return isBuiltInCuisineId(categoryKey) ? CATALOGUE[categoryKey].name : capitalize(categoryKey.replace(/_/g, ' '));
 }

@@ -82,6 +82,7 @@ export default function Home(): ReactElement {
                         icon="dice-5"
                         color="brandPrimary"
                         plates={RANDOM_PLATES}
+                        isTall={!latestDecision}
                         onPress={() => navigation.push({name: 'Random/Roll'})}
                     />
                     <ModeCard
@@ -90,6 +91,7 @@ export default function Home(): ReactElement {
                         icon="heart-multiple"
                         color="brandSecondary"
                         plates={COUPLE_PLATES}
+                        isTall={!latestDecision}
                         onPress={() => navigation.push({name: 'Couple/PickA'})}
                     />
                 </View>

@@ -63,6 +63,12 @@ test('expands the hours to the week, today first', async () => {
     expect(days[0]).toHaveTextContent('Friday12:00–22:30');
 });
 
+test('shows what a venue with no hours serves', async () => {
+    await openDetail({hours: null, categoryKeys: ['steak_house', 'gluten_free']});
+
+    expect(getScreen().getByText('Steak & BBQ, Gluten free')).toBeVisible();
+});
+
 test('shows a rule that is not a weekly schedule as text', async () => {
     await openDetail({hours: {text: 'Apr-Sep 12:00-22:00', timeZone: 'Europe/London', periods: null}});
 

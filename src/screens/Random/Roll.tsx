@@ -14,12 +14,13 @@ import {usePreferences} from '../../hooks/usePreferences';
 import {useRoll} from '../../hooks/useRoll';
 import {useNavigation} from '../../hooks/useScreenContext';
 import {useScreenMetrics} from '../../hooks/useScreenMetrics';
+import {capitalize} from '../../utils/text';
 
 const CAPTION_DISH_COUNT = 3;
 
 function formatCaption(cuisine: Cuisine): string {
     const dishes = getDishes(cuisine.id).slice(0, CAPTION_DISH_COUNT).join(', ');
-    return dishes ? dishes[0].toUpperCase() + dishes.slice(1) : 'One of your own';
+    return capitalize(dishes) || 'One of your own';
 }
 
 function RandomRoll({cuisines}: {cuisines: readonly Cuisine[]}): ReactElement {

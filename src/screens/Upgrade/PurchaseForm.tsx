@@ -38,9 +38,6 @@ export function PurchaseForm({offers, onPurchased}: PurchaseFormProps): ReactEle
 
     return (
         <>
-            {status === 'failed' && (
-                <Banner icon="alert-circle-outline" title={FAILURE_TITLE} subtitle="Please try again." />
-            )}
             <View role="radiogroup" aria-label="Plan" style={styles.offers}>
                 {offers.map((offer, index) => (
                     <OfferOption
@@ -53,6 +50,9 @@ export function PurchaseForm({offers, onPurchased}: PurchaseFormProps): ReactEle
                     />
                 ))}
             </View>
+            {status === 'failed' && (
+                <Banner icon="alert-circle-outline" title={FAILURE_TITLE} subtitle="Please try again." />
+            )}
             <Button
                 label={
                     isPurchasing

@@ -9,7 +9,7 @@ import {type UserLocation, useUserLocation} from '../../hooks/useUserLocation';
 import {type SearchState, useVenueSearch} from '../../hooks/useVenueSearch';
 
 // The map zooms to this many of the best-ranked venues.
-const FITTED_VENUE_COUNT = 12;
+const FITTED_VENUE_COUNT = 10;
 
 export interface NearbyVenues {
     cuisine: Cuisine;
