@@ -30,7 +30,7 @@ class SearchQuery(BaseModel):
 class SearchRoute(APIRoute):
     """A route whose endpoint takes only a `SearchQuery` and returns a `Response`.
 
-    It skips FastAPI's dependency resolution, which takes about a fifth of a typical search's CPU time.
+    It skips FastAPI's dependency resolution, which takes about 15% of a typical search's CPU time.
     """
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
