@@ -1,4 +1,4 @@
-"""The `forkflip-server` command."""
+"""The `forkflip-server` command. Each subcommand imports its own large libraries, so that the others start quickly."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -10,9 +10,6 @@ from maxminddb import InvalidDatabaseError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from forkflip_server.api.app import create_app_from_environment
-from forkflip_server.api.openapi import render_openapi_document
-from forkflip_server.api.server import run_server
 from forkflip_server.database import create_database_engine, migrate_database
 from forkflip_server.importer.commands import delete_dataset, import_venues, list_datasets
 from forkflip_server.settings import Settings
@@ -47,6 +44,9 @@ def serve(
     workers: Annotated[int, typer.Option(min=1, help="The number of worker processes.")] = 1,
 ) -> None:
     """Serve the HTTP API, without logging positions or IP addresses."""
+    from forkflip_server.api.app import create_app_from_environment
+    from forkflip_server.api.server import run_server
+
     # An invalid setting fails here, once, and not in each worker that uvicorn restarts.
     create_app_from_environment()
     run_server("forkflip_server.api.app:create_app_from_environment", host, port, workers)
@@ -57,6 +57,8 @@ def export_openapi(
     output_path: Annotated[Path, typer.Argument(dir_okay=False, help="The file to write.")] = Path("openapi.json"),
 ) -> None:
     """Write the API's OpenAPI document."""
+    from forkflip_server.api.openapi import render_openapi_document
+
     output_path.write_text(render_openapi_document(), encoding="utf-8")
     typer.echo(f"Wrote {output_path}.")
 
