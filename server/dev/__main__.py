@@ -36,7 +36,7 @@ def serve_for_development(
     else:
         typer.echo(f'Serving fictional sample venues from the database "{served_name}".')
         if not sample:
-            typer.echo(f'"{own_name}" holds no venues. Run `forkflip-server import-venues FILE`, then restart.')
+            typer.echo(f'"{own_name}" holds no venues. Run `npm run server -- import-venues FILE`, then restart.')
     run_server(lambda: create_dev_app(served_url), host, port)
 
 
