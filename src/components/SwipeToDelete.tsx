@@ -26,6 +26,17 @@ export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps):
     const offset = useSharedValue(0);
     useLayoutEffect(() => offset.set(0), [itemId, offset]);
 
+    function closeRow(): void {
+        offset.set(withTiming(0));
+        setIsOpen(false);
+    }
+
+    // The row is closed too, because Undo can put the same item back in this cell.
+    function deleteRow(): void {
+        closeRow();
+        onDelete();
+    }
+
     const panGesture = usePanGesture({
         testID: `swipe-${itemId}`,
         activeOffsetX: [-12, 12],
@@ -38,7 +49,7 @@ export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps):
             'worklet';
             const distance = event.canceled ? 0 : -offset.get();
             if (distance > DELETE_DISTANCE) {
-                scheduleOnRN(onDelete);
+                scheduleOnRN(deleteRow);
                 return;
             }
             const shouldOpen = distance > ACTION_WIDTH / 2;
@@ -49,15 +60,10 @@ export function SwipeToDelete({itemId, onDelete, children}: SwipeToDeleteProps):
     const rowStyle = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
     const actionStyle = useAnimatedStyle(() => ({opacity: offset.get() < 0 ? 1 : 0}));
 
-    function closeRow(): void {
-        offset.set(withTiming(0));
-        setIsOpen(false);
-    }
-
     return (
         <View>
             <Animated.View aria-hidden={!isOpen} style={[styles.underlay, actionStyle]}>
-                <Touchable label="Delete" feedback="fade" disabled={!isOpen} onPress={onDelete} style={styles.action}>
+                <Touchable label="Delete" feedback="fade" disabled={!isOpen} onPress={deleteRow} style={styles.action}>
                     <Icon name="trash-can-outline" color="onPrimary" />
                     <AppText variant="captionBold" color="onPrimary">
                         Delete
