@@ -128,6 +128,18 @@ test("the sheet shows the server's data credits", async () => {
     expect(getScreen().getByRole('link', {name: '© OpenStreetMap contributors'})).toBeVisible();
 });
 
+test('the sheet shows each of several data credits', async () => {
+    const attributions = [
+        {text: 'First source', url: null},
+        {text: 'Second source', url: null},
+    ];
+    Object.assign(venueServer, {venues: createVenues(1), responseFields: {attributions}});
+
+    await launchIntoMap();
+
+    expect(getScreen().getByText('First source · Second source')).toBeVisible();
+});
+
 test('dragging the sheet up expands it', async () => {
     await launchIntoMap();
     await advanceTime(1000);

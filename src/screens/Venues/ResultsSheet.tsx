@@ -51,12 +51,11 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
 
     // With large text, this banner would not fit above the sheet.
     const locationBanner = isLargeText && <LocationBanner nearby={nearby} />;
-    const listFooter = result && rankedVenues.length > 0 && (
-        <View style={styles.listFooter}>
-            {!isSubscribed && <UpgradeBanner result={result} />}
-            <Attributions attributions={result.attributions} />
-        </View>
-    );
+    const listedResult = rankedVenues.length > 0 ? result : undefined;
+    const upgradeBanner = listedResult && !isSubscribed && <UpgradeBanner result={listedResult} />;
+    const credits = listedResult && <Attributions attributions={listedResult.attributions} />;
+    // Several credits take too many lines to stay on screen, so they follow the list.
+    const areCreditsPinned = !isCompact && result?.attributions.length === 1;
 
     function renderBody(paddingBottom: number): ReactElement {
         const contentStyle = {paddingHorizontal: SCREEN_MARGIN, paddingBottom};
@@ -87,7 +86,12 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
                         <ResultBanners result={result} isSaved={search.status === 'saved'} now={now} />
                     </View>
                 }
-                ListFooterComponent={isCompact ? <>{listFooter}</> : null}
+                ListFooterComponent={
+                    <View style={styles.listFooter}>
+                        {isCompact && upgradeBanner}
+                        {!areCreditsPinned && credits}
+                    </View>
+                }
                 maintainVisibleContentPosition={{disabled: true}}
                 contentContainerStyle={contentStyle}
             />
@@ -110,7 +114,13 @@ export function ResultsSheet({nearby, onSelect, onRollAgain}: ResultsSheetProps)
                 </View>
             }
             renderBody={renderBody}
-            footer={message?.action ? <Button {...message.action} /> : !isCompact && listFooter}
+            footer={
+                <>
+                    {message?.action && <Button {...message.action} />}
+                    {!isCompact && upgradeBanner}
+                    {areCreditsPinned && credits}
+                </>
+            }
             accessory={
                 rankedVenues.length > 0 && (
                     <Chip
@@ -136,5 +146,5 @@ const styles = StyleSheet.create({
     header: {gap: SPACING.md},
     message: {flexGrow: 1, justifyContent: 'center'},
     listHeader: {gap: SPACING.sm},
-    listFooter: {gap: 6},
+    listFooter: {gap: SPACING.sm, paddingVertical: SPACING.xs},
 });
