@@ -35,7 +35,7 @@ _MIN_CONFIDENCE = 0.3
 
 _OVERTURE_ATTRIBUTION = Attribution("Overture Maps Foundation", "https://overturemaps.org")
 _ATTRIBUTIONS_BY_LICENSE = {
-    "CDLA-Permissive-2.0": Attribution("CDLA Permissive 2.0", "https://cdla.dev/permissive-2-0/"),
+    "CDLA-Permissive-2.0": Attribution("Overture data: CDLA Permissive 2.0", "https://cdla.dev/permissive-2-0/"),
     "Apache-2.0": Attribution(
         "© 2024 Foursquare Labs, Inc. (Apache 2.0)", "https://opensource.foursquare.com/places-notice-txt/"
     ),
