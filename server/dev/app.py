@@ -22,6 +22,6 @@ class FixedIpLocator:
 
 def create_dev_app(database_url: str) -> FastAPI:
     app = create_app(Settings(database_url=database_url), FixedIpLocator())
-    # The browser preview runs on another port, and therefore in another origin.
+    # Lets a local page on another port call this server directly. The preview goes through Metro's proxy.
     app.add_middleware(CORSMiddleware, allow_origin_regex=LOCAL_ORIGIN_PATTERN)
     return app
