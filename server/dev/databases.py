@@ -1,4 +1,4 @@
-"""Creation and removal of whole databases, for the dev server, the tests and the benchmarks."""
+"""Creation, migration and removal of whole databases, for the dev server, the tests and the benchmarks."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -6,7 +6,9 @@ from uuid import uuid4
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import Engine, make_url
+
+from forkflip_server.database import create_database_engine, migrate_database
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -44,6 +46,17 @@ def create_temporary_database(server_url: str, name_prefix: str) -> Iterator[str
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@contextmanager
+def open_migrated_database(database_url: str) -> Iterator[Engine]:
+    """Migrate the database at `database_url`, yield its engine, and dispose of the engine on exit."""
+    engine = create_database_engine(database_url)
+    try:
+        migrate_database(engine)
+        yield engine
+    finally:
+        engine.dispose()
 
 
 def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:

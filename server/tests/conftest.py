@@ -4,8 +4,7 @@ import pytest
 from hypothesis import settings
 from sqlalchemy import inspect, text
 
-from dev.databases import create_temporary_database
-from forkflip_server.database import create_database_engine, migrate_database
+from dev.databases import create_temporary_database, open_migrated_database
 from forkflip_server.settings import Settings
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -20,10 +19,8 @@ def session_database_url():
 
 @pytest.fixture(scope="session")
 def session_engine(session_database_url):
-    engine = create_database_engine(session_database_url)
-    migrate_database(engine)
-    yield engine
-    engine.dispose()
+    with open_migrated_database(session_database_url) as engine:
+        yield engine
 
 
 @pytest.fixture
