@@ -1,8 +1,7 @@
-import path from 'node:path';
 import type {PlaywrightTestConfig} from '@playwright/test';
 import which from 'which';
+import {PROJECT_DIRECTORY, SERVER_DIRECTORY} from '../../scripts/projectPaths';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 // The first build of the preview bundle takes a minute or two.
 const START_TIMEOUT_MS = 600_000;
 
@@ -36,7 +35,7 @@ export function createPlaywrightSettings({
         webServer: [
             {
                 command: `.venv/bin/python -m dev --port ${apiPort}${isSampleForced ? ' --sample' : ''}`,
-                cwd: path.join(PROJECT_DIRECTORY, 'server'),
+                cwd: SERVER_DIRECTORY,
                 url: `http://127.0.0.1:${apiPort}/health`,
                 timeout: START_TIMEOUT_MS,
             },

@@ -1,10 +1,11 @@
 import path from 'node:path';
 import {test as baseTest} from '@playwright/test';
+import {PROJECT_DIRECTORY} from '../../scripts/projectPaths';
 import {PreviewDriver} from '../preview/PreviewDriver';
 import type {PreviewSettings} from '../preview/previewSettings';
 import {NOW} from './sampleRecords';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
 const ANIMATION_DURATION_MS = 900;
 
 export interface CaptureOptions {
